@@ -1,0 +1,8 @@
+export const MAX_AMOUNT_CENTS = 9_999_999;
+export const MAX_GUEST_COUNT = 100;
+export const MAX_TEXT_LENGTH = 200;
+export const MIN_OCCASION_LENGTH = 3;
+export const MAX_OCCASION_LENGTH = 500;
+
+/** A limit on area, not on edge length, so that a long and narrow bill stays legible. */
+export const MAX_PHOTO_PIXELS = 4_500_000;

@@ -1,0 +1,31 @@
+import type { DispatchChannel, Language } from './models';
+
+export type Unsubscribe = () => void;
+
+export interface NetworkMonitor {
+  /** Calls `listener` with the current state soon after subscribing, then on every change. */
+  subscribe(listener: (isConnected: boolean) => void): Unsubscribe;
+  /** Reads the state from the system again. */
+  isConnected(): Promise<boolean>;
+}
+
+export interface ErrorContext {
+  receiptId?: string;
+  channel?: DispatchChannel;
+}
+
+export interface CrashReporter {
+  /** Never throws. */
+  reportError(error: unknown, context?: ErrorContext): void;
+}
+
+export interface System {
+  language: Language;
+  appVersion: string;
+  createUuid(): string;
+  hideSplashScreen(): void;
+  openAppSettings(): Promise<void>;
+  playSuccessHaptic(): Promise<void>;
+  /** Calls `listener` in place of the navigator's handler for Android's back button. */
+  interceptBackButton(listener: () => void): Unsubscribe;
+}
