@@ -53,6 +53,15 @@ export interface Receipt extends ReceiptEntry {
   updatedAt: string;
 }
 
+export interface SignedReceipt extends Receipt {
+  totalCents: number;
+  tipCents: number;
+  billPhotoUri: string;
+  pdfUri: string;
+  signatureSvg: string;
+  signedAt: string;
+}
+
 export type ReceiptSummary = Omit<Receipt, 'signatureSvg'>;
 
 export interface ReceiptFilter {
@@ -122,6 +131,6 @@ export interface Settings {
   dropboxLinked: boolean;
   dropboxAccountName: string;
   dropboxFolder: string;
-  /** The receipt for which the photo library is open. Android can destroy the app meanwhile. */
+  /** The receipt for which the photo library was last opened. See `recoverPendingPhoto`. */
   pendingPhotoReceiptId: string | null;
 }

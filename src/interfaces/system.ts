@@ -26,6 +26,9 @@ export interface System {
   hideSplashScreen(): void;
   openAppSettings(): Promise<void>;
   playSuccessHaptic(): Promise<void>;
+  subscribeToForeground(listener: () => void): Unsubscribe;
+  /** Calls `listener` when the app stops being active, after which the system may end it. */
+  subscribeToBackground(listener: () => void): Unsubscribe;
   /** Calls `listener` in place of the navigator's handler for Android's back button. */
   interceptBackButton(listener: () => void): Unsubscribe;
 }

@@ -1,0 +1,21 @@
+import { z } from 'zod';
+
+import { createRequiredTextSchema, occasionSchema, optionalTextSchema } from './fields';
+
+/** The rules for a person, a place and an occasion, as a favourite and on a receipt. */
+export const favouriteSchemas = {
+  person: z.object({
+    label: createRequiredTextSchema('nameMissing'),
+    detail: optionalTextSchema,
+  }),
+  place: z.object({
+    label: createRequiredTextSchema('placeNameMissing'),
+    detail: createRequiredTextSchema('placeAddressMissing'),
+  }),
+  occasion: z.object({
+    label: occasionSchema,
+    detail: optionalTextSchema,
+  }),
+};
+
+export type FavouriteValues = z.infer<typeof favouriteSchemas.person>;

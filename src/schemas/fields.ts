@@ -1,0 +1,25 @@
+import { z } from 'zod';
+
+import { MAX_OCCASION_LENGTH, MAX_TEXT_LENGTH, MIN_OCCASION_LENGTH } from '@/constants/limits';
+import type { Translation } from '@/i18n/en';
+import { cleanText } from '@/utils/text';
+
+export type ValidationKey = keyof Translation['validation'];
+
+/** Schemas report translation keys as messages. This function only type-checks `key`. */
+export function toMessage(key: ValidationKey): string {
+  return key;
+}
+
+const textSchema = z.string().overwrite(cleanText);
+
+export const optionalTextSchema = textSchema.max(MAX_TEXT_LENGTH, toMessage('textTooLong'));
+
+export function createRequiredTextSchema(missingKey: ValidationKey): z.ZodString {
+  return optionalTextSchema.min(1, missingKey);
+}
+
+export const occasionSchema = textSchema
+  .min(1, toMessage('occasionMissing'))
+  .min(MIN_OCCASION_LENGTH, toMessage('occasionTooShort'))
+  .max(MAX_OCCASION_LENGTH, toMessage('occasionTooLong'));

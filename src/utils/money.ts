@@ -1,0 +1,48 @@
+import { MAX_AMOUNT_CENTS } from '@/constants/limits';
+import type { Language } from '@/interfaces/models';
+
+type AmountError = 'amountInvalid' | 'amountDecimals' | 'amountTooHigh';
+type ParsedAmount = { cents: number; error: null } | { cents: null; error: AmountError };
+
+const CURRENCY_PATTERN = /^(€|euro?)|(€|euro?)$/gi;
+/** The dash in "84,-" stands for zero cents. */
+const ZERO_CENTS_PATTERN = /([.,]) ?[-–—]+$/;
+const NUMBER_PATTERNS = [
+  /^(?=.*\d)(\d*)(?:[.,](\d*))?$/, // 1234,56 or 1234.56
+  /^(\d{1,3}(?:\.\d{3})+)(?:,(\d*))?$/, // 1.234,56
+  /^(\d{1,3}(?:,\d{3})+)(?:\.(\d*))?$/, // 1,234.56
+  /^(\d{1,3}(?:[ '’]\d{3})+)(?:[.,](\d*))?$/, // 1 234,56 or 1'234.56
+];
+
+export function parseAmount(text: string): ParsedAmount {
+  const numberText = text
+    .normalize('NFKC')
+    .trim()
+    .replace(CURRENCY_PATTERN, '')
+    .trim()
+    .replace(ZERO_CENTS_PATTERN, '$1');
+  const match = NUMBER_PATTERNS.map((pattern) => pattern.exec(numberText)).find(Boolean);
+  if (!match) return { cents: null, error: 'amountInvalid' };
+
+  const [, integerPart = '', decimals = ''] = match;
+  // "1.234" is ambiguous: the point can be a decimal or a grouping separator.
+  if (decimals.length > 2) return { cents: null, error: 'amountDecimals' };
+
+  const cents = Number(integerPart.replace(/\D/g, '') + decimals.padEnd(2, '0'));
+  if (cents > MAX_AMOUNT_CENTS) return { cents: null, error: 'amountTooHigh' };
+  return { cents, error: null };
+}
+
+/** Like `parseAmount`, but empty text is 0. */
+export function parseOptionalAmount(text: string): ParsedAmount {
+  return text.trim() === '' ? { cents: 0, error: null } : parseAmount(text);
+}
+
+const CURRENCY_FORMATS: Record<Language, Intl.NumberFormat> = {
+  de: new Intl.NumberFormat('de-DE', { style: 'currency', currency: 'EUR' }),
+  en: new Intl.NumberFormat('en-GB', { style: 'currency', currency: 'EUR' }),
+};
+
+export function formatCents(cents: number, language: Language): string {
+  return CURRENCY_FORMATS[language].format(cents / 100);
+}

@@ -1,0 +1,20 @@
+/** Composes accents, collapses whitespace and trims. */
+export function cleanText(text: string): string {
+  return text.normalize('NFC').replace(/\s+/g, ' ').trim();
+}
+
+/** Two persons, places or occasions are duplicates if their identity keys are equal. */
+export function buildIdentityKey(label: string, detail: string): string {
+  return `${cleanText(label)}\n${cleanText(detail)}`.toLowerCase();
+}
+
+/** Returns the initials of the first and last name. Titles such as "Dr." are skipped. */
+export function getInitials(name: string): string {
+  const words = cleanText(name).split(' ');
+  const nameWords = words.filter((word) => !/..\.$/.test(word));
+  const [firstWord = '', ...otherWords] = nameWords.length > 0 ? nameWords : words;
+  return [firstWord, otherWords.at(-1) ?? '']
+    .map((word) => [...word][0] ?? '')
+    .join('')
+    .toUpperCase();
+}
