@@ -1,0 +1,40 @@
+import { Mutex } from 'async-mutex';
+
+import { openDatabase } from '@/database/database';
+import { listBlankDraftIds } from '@/database/receiptRepository';
+import type { Adapters } from '@/interfaces/adapters';
+
+import { discardUntouchedDraft } from './drafts';
+import { deleteOrphanedToken } from './dropboxAccount';
+import { recoverPendingPhoto } from './photos';
+import { deleteUnreferencedFiles } from './receiptFiles';
+import type { ServiceContext } from './serviceContext';
+import { createUploadQueue, type UploadQueue } from './uploadQueue';
+
+export interface Services extends ServiceContext {
+  uploadQueue: UploadQueue;
+}
+
+async function discardUntouchedDrafts(context: ServiceContext): Promise<void> {
+  for (const receiptId of await context.database.read(listBlankDraftIds)) {
+    await discardUntouchedDraft(context, receiptId);
+  }
+}
+
+/** Finishes what the previous run left behind. A failing step does not prevent the start. */
+async function recoverPreviousRun(context: ServiceContext): Promise<void> {
+  const { reportError } = context.crashReporter;
+  // First, because the later steps would delete the photo's temporary file and its blank draft.
+  await recoverPendingPhoto(context).catch(reportError);
+  await discardUntouchedDrafts(context).catch(reportError);
+  await context.receiptMutex.runExclusive(() => deleteUnreferencedFiles(context));
+  await context.fileStore.deleteTemporaryFiles().catch(reportError);
+  await deleteOrphanedToken(context).catch(reportError);
+}
+
+export async function startServices(adapters: Adapters): Promise<Services> {
+  const database = await openDatabase(await adapters.openSqlConnection());
+  const context: ServiceContext = { ...adapters, database, receiptMutex: new Mutex() };
+  await recoverPreviousRun(context);
+  return { ...context, uploadQueue: createUploadQueue(context) };
+}

@@ -1,0 +1,67 @@
+import uniqBy from 'lodash/uniqBy';
+
+import { searchFavourites } from '@/database/favouriteRepository';
+import { findPreviousVisitId, type PlaceVisit, searchHistory } from '@/database/historyRepository';
+import { findReceipt } from '@/database/receiptRepository';
+import {
+  GUEST_SOURCES,
+  type Receipt,
+  type Suggestion,
+  type SuggestionKind,
+} from '@/interfaces/models';
+import { buildIdentityKey } from '@/utils/text';
+
+import type { ServiceContext } from './serviceContext';
+
+const MAX_SUGGESTION_COUNT = 5;
+
+export interface SuggestionRequest {
+  kind: SuggestionKind;
+  query: string;
+  /** The receipt being edited, whose own history entries are skipped. */
+  receiptId: string;
+  /** Identity keys of entries that are already on the receipt. */
+  excludedKeys: string[];
+}
+
+export function buildSuggestionKey({ label, detail }: Suggestion): string {
+  return buildIdentityKey(label, detail);
+}
+
+/** Ranks word-prefix matches before substring matches, and favourites before history in each. */
+export function findSuggestions(
+  { database }: ServiceContext,
+  { kind, query, receiptId, excludedKeys }: SuggestionRequest,
+): Promise<Suggestion[]> {
+  // The history returns one person once per source, and excluded entries use up rows too.
+  const limit = (MAX_SUGGESTION_COUNT + excludedKeys.length) * GUEST_SOURCES.length;
+
+  return database.read(async (sql) => {
+    const searches = [
+      () => searchFavourites(sql, { kind, query, limit, mode: 'wordPrefix' }),
+      () => searchHistory(sql, { kind, query, limit, mode: 'wordPrefix' }, receiptId),
+      () => searchFavourites(sql, { kind, query, limit, mode: 'substring' }),
+      () => searchHistory(sql, { kind, query, limit, mode: 'substring' }, receiptId),
+    ];
+    let suggestions: Suggestion[] = [];
+    for (const runSearch of searches) {
+      const matches = (await runSearch()).filter(
+        (match) => !excludedKeys.includes(buildSuggestionKey(match)),
+      );
+      suggestions = uniqBy([...suggestions, ...matches], buildSuggestionKey);
+      if (suggestions.length >= MAX_SUGGESTION_COUNT) break;
+    }
+    return suggestions.slice(0, MAX_SUGGESTION_COUNT);
+  });
+}
+
+/** Resolves to the receipt whose guests the "Same guests" row offers. */
+export function findPreviousVisit(
+  { database }: ServiceContext,
+  visit: PlaceVisit,
+): Promise<Receipt | null> {
+  return database.read(async (sql) => {
+    const receiptId = await findPreviousVisitId(sql, visit);
+    return receiptId ? findReceipt(sql, receiptId) : null;
+  });
+}

@@ -1,0 +1,13 @@
+import { createStore, type StoreApi } from 'zustand';
+
+export interface UploadQueueState {
+  isConnected: boolean;
+  /** The dispatch whose request is in flight. */
+  activeDispatchId: string | null;
+}
+
+export type UploadQueueStore = StoreApi<UploadQueueState>;
+
+export function createUploadQueueStore(): UploadQueueStore {
+  return createStore<UploadQueueState>(() => ({ isConnected: true, activeDispatchId: null }));
+}
