@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import PdfRendererView from 'react-native-pdf-renderer';
+
+import type { PdfViewProps } from '@/interfaces/pdf';
+import { colors, spacing } from '@/styles/theme';
+
+// Both are above the library's defaults, so that a long and narrow bill stays legible.
+const MAX_ZOOM = 8;
+const MAX_PAGE_RESOLUTION = 4096;
+
+export function PdfView({ uri, onPageChange, onError }: PdfViewProps): ReactElement {
+  return (
+    <PdfRendererView
+      source={uri}
+      style={styles.view}
+      distanceBetweenPages={spacing.sm}
+      maxZoom={MAX_ZOOM}
+      maxPageResolution={MAX_PAGE_RESOLUTION}
+      onPageChange={(pageIndex, pageCount) => onPageChange(pageIndex + 1, pageCount)}
+      onError={onError}
+    />
+  );
+}
+
+// A borderRadius on this view crashes iOS.
+const styles = StyleSheet.create({
+  view: { flex: 1, backgroundColor: colors.divider },
+});

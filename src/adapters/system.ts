@@ -1,0 +1,40 @@
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { getLocales } from 'expo-localization';
+import * as SplashScreen from 'expo-splash-screen';
+import { AppState, BackHandler, Linking } from 'react-native';
+
+import type { System, Unsubscribe } from '@/interfaces/system';
+
+function subscribeToActivity(isActive: boolean, listener: () => void): Unsubscribe {
+  const subscription = AppState.addEventListener('change', (state) => {
+    if ((state === 'active') === isActive) listener();
+  });
+  return () => subscription.remove();
+}
+
+function interceptBackButton(listener: () => void): Unsubscribe {
+  const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+    listener();
+    return true;
+  });
+  return () => subscription.remove();
+}
+
+/** Keeps the splash screen visible until `hideSplashScreen` is called. */
+export function createSystem(): System {
+  void SplashScreen.preventAutoHideAsync();
+
+  return {
+    language: getLocales()[0].languageCode === 'de' ? 'de' : 'en',
+    appVersion: Constants.expoConfig?.version ?? '',
+    createUuid: randomUUID,
+    hideSplashScreen: SplashScreen.hide,
+    openAppSettings: () => Linking.openSettings(),
+    playSuccessHaptic: () => notificationAsync(NotificationFeedbackType.Success),
+    subscribeToForeground: (listener) => subscribeToActivity(true, listener),
+    subscribeToBackground: (listener) => subscribeToActivity(false, listener),
+    interceptBackButton,
+  };
+}
