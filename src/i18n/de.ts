@@ -27,8 +27,8 @@ export const de: Translation = {
       'Das hat nicht geklappt. Prüfen Sie den freien Speicherplatz und versuchen Sie es erneut.',
     loadTitle: 'Laden fehlgeschlagen',
     loadMessage: 'Ihre Daten sind unverändert. Bitte versuchen Sie es erneut.',
-    databaseTitle: 'Ihre Belege lassen sich nicht öffnen',
-    databaseMessage:
+    databaseErrorTitle: 'Ihre Belege lassen sich nicht öffnen',
+    databaseErrorMessage:
       'Prüfen Sie den freien Speicherplatz. Deinstallieren Sie die App nicht, denn dabei werden Ihre Belege gelöscht.',
     newerFormatTitle: 'Bitte aktualisieren Sie Tischbeleg',
     newerFormatMessage:
@@ -59,7 +59,6 @@ export const de: Translation = {
     deleteTitle: 'Beleg löschen?',
     deleteMessage:
       'Foto, Unterschrift und PDF werden von diesem Gerät entfernt. Kopien in Ihrer Dropbox bleiben erhalten.',
-    deleted: 'Beleg gelöscht',
   },
   missing: {
     billPhotoUri: 'Foto',
@@ -90,6 +89,12 @@ export const de: Translation = {
     hostCompany: 'Firma des Gastgebers',
     hostCompanyPlaceholder: 'Ihre Firma (optional)',
     date: 'Datum',
+    signingCity: 'Ort der Unterschrift',
+    signingCityPlaceholder: 'Optional',
+    defaultEmail: 'Standardempfänger',
+    defaultEmailPlaceholder: 'name@example.com',
+    dropboxFolder: 'Dropbox-Ordner',
+    dropboxFolderPlaceholder: 'Bewirtungsbelege',
   },
   editor: {
     editTitle: 'Beleg bearbeiten',
@@ -101,6 +106,7 @@ export const de: Translation = {
     place: 'Ort der Bewirtung',
     participants: 'Teilnehmer',
     amount: 'Betrag',
+    mealDate: 'Tag der Bewirtung',
     today: 'Heute, {{date}}',
     addToFavourites: 'Als Favorit speichern',
     inFavourites: 'In Ihren Favoriten',
@@ -153,14 +159,15 @@ export const de: Translation = {
     },
   },
   guests: {
+    title: 'Gäste',
     host: 'Gastgeber',
+    contact: 'Kontakt',
     personCount_one: '{{count}} Person',
     personCount_other: '{{count}} Personen',
     fromContacts: 'Aus Kontakten',
     fromFavourites: 'Aus Favoriten',
     addManually: 'Selbst eingeben',
     sameGuests: 'Gäste wie am {{date}}',
-    add: '{{name}} hinzufügen',
     remove: '{{name}} entfernen',
     removed: '{{name}} entfernt',
     addTitle: 'Gast hinzufügen',
@@ -178,8 +185,6 @@ export const de: Translation = {
   signature: {
     title: 'Unterschrift',
     subtitle: 'Alle Angaben sind vollständig',
-    city: 'Ort der Unterschrift',
-    cityPlaceholder: 'Optional',
     pad: 'Unterschriftsfeld',
     padHint: 'Hier mit dem Finger unterschreiben',
     clear: 'Leeren',
@@ -289,7 +294,6 @@ export const de: Translation = {
       segment: 'Personen',
       add: 'Neue Person',
       edit: 'Person bearbeiten',
-      pickerTitle: 'Aus Favoriten',
       searchPlaceholder: 'Name oder Firma',
       emptyTitle: 'Noch keine Personen',
       emptyMessage:
@@ -323,22 +327,18 @@ export const de: Translation = {
     version: 'Tischbeleg {{version}}',
     hostName: {
       label: 'Name',
-      title: 'Name des Gastgebers',
       description: 'Dieser Name wird in neuen Belegen als Gastgeber eingetragen.',
     },
     hostCompany: {
       label: 'Firma',
-      title: 'Firma des Gastgebers',
       description: 'Diese Firma steht in neuen Belegen neben Ihrem Namen.',
     },
     defaultEmail: {
       label: 'Standardempfänger',
-      title: 'Standardempfänger',
       description: 'Diese E-Mail-Adresse wird beim Versenden eines Belegs eingetragen.',
     },
     dropboxFolder: {
       label: 'Ordner',
-      title: 'Dropbox-Ordner',
       description: 'In diesem Ordner werden die PDFs abgelegt. Unterordner trennen Sie mit „/“.',
     },
   },

@@ -24,8 +24,8 @@ export const en = {
     actionFailed: 'That did not work. Check the free storage and try again.',
     loadTitle: 'Could not load your data',
     loadMessage: 'Nothing has been changed. Please try again.',
-    databaseTitle: 'Could not open your receipts',
-    databaseMessage:
+    databaseErrorTitle: 'Could not open your receipts',
+    databaseErrorMessage:
       'Check the free storage and try again. Do not uninstall the app, because that deletes your receipts.',
     newerFormatTitle: 'Please update Tischbeleg',
     newerFormatMessage:
@@ -51,7 +51,6 @@ export const en = {
     deleteTitle: 'Delete this receipt?',
     deleteMessage:
       'The photo, signature and PDF are removed from this device. Copies in your Dropbox are kept.',
-    deleted: 'Receipt deleted',
   },
   missing: {
     billPhotoUri: 'bill photo',
@@ -82,6 +81,12 @@ export const en = {
     hostCompany: 'Host company',
     hostCompanyPlaceholder: 'Your company (optional)',
     date: 'Date',
+    signingCity: 'Signed in (town)',
+    signingCityPlaceholder: 'Optional',
+    defaultEmail: 'Default recipient',
+    defaultEmailPlaceholder: 'name@example.com',
+    dropboxFolder: 'Dropbox folder',
+    dropboxFolderPlaceholder: 'Bewirtungsbelege',
   },
   editor: {
     editTitle: 'Edit receipt',
@@ -92,6 +97,7 @@ export const en = {
     place: 'Place',
     participants: 'Participants',
     amount: 'Amount',
+    mealDate: 'Date of the meal',
     today: 'Today, {{date}}',
     addToFavourites: 'Add to favourites',
     inFavourites: 'In your favourites',
@@ -141,14 +147,15 @@ export const en = {
     },
   },
   guests: {
+    title: 'Guests',
     host: 'Host',
+    contact: 'Contact',
     personCount_one: '{{count}} person',
     personCount_other: '{{count}} people',
     fromContacts: 'From contacts',
     fromFavourites: 'From favourites',
     addManually: 'Add manually',
     sameGuests: 'Same guests as on {{date}}',
-    add: 'Add {{name}}',
     remove: 'Remove {{name}}',
     removed: '{{name}} removed',
     addTitle: 'Add guest',
@@ -165,8 +172,6 @@ export const en = {
   signature: {
     title: 'Signature',
     subtitle: 'Everything is complete',
-    city: 'Signed in (town)',
-    cityPlaceholder: 'Optional',
     pad: 'Signature pad',
     padHint: 'Sign here with your finger',
     clear: 'Clear',
@@ -257,7 +262,6 @@ export const en = {
       segment: 'Persons',
       add: 'Add person',
       edit: 'Edit person',
-      pickerTitle: 'From favourites',
       searchPlaceholder: 'Name or company',
       emptyTitle: 'No persons yet',
       emptyMessage: 'Save regular guests as favourites and add them to a receipt with one tap.',
@@ -288,22 +292,18 @@ export const en = {
     version: 'Tischbeleg {{version}}',
     hostName: {
       label: 'Name',
-      title: 'Host name',
       description: 'New receipts start with this name as the host.',
     },
     hostCompany: {
       label: 'Company',
-      title: 'Host company',
       description: 'New receipts show this company next to your name.',
     },
     defaultEmail: {
       label: 'Default recipient',
-      title: 'Default recipient',
       description: 'This e-mail address is filled in when you send a receipt.',
     },
     dropboxFolder: {
       label: 'Folder',
-      title: 'Dropbox folder',
       description: 'PDFs are saved in this folder. Use “/” for subfolders.',
     },
   },

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import type { Person } from '@/interfaces/models';
+
 import { createRequiredTextSchema, occasionSchema, optionalTextSchema } from './fields';
 
 /** The rules for a person, a place and an occasion, as a favourite and on a receipt. */
@@ -19,3 +21,7 @@ export const favouriteSchemas = {
 };
 
 export type FavouriteValues = z.infer<typeof favouriteSchemas.person>;
+
+export function isValidPerson({ name, company }: Person): boolean {
+  return favouriteSchemas.person.safeParse({ label: name, detail: company }).success;
+}

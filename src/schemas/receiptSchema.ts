@@ -8,17 +8,13 @@ import { getToday } from '@/utils/calendarDate';
 import { parseOptionalAmount } from '@/utils/money';
 import { buildPersonKey, listParticipants } from '@/utils/participants';
 
-import { favouriteSchemas } from './favouriteSchema';
+import { favouriteSchemas, isValidPerson } from './favouriteSchema';
 import { createRequiredTextSchema, occasionSchema, optionalTextSchema, toMessage } from './fields';
 
 const amountSchema = z.string().superRefine((text, context) => {
   const { error } = parseOptionalAmount(text);
   if (error) context.addIssue({ code: 'custom', message: toMessage(error) });
 });
-
-function isValidGuest({ name, company }: Guest): boolean {
-  return favouriteSchemas.person.safeParse({ label: name, detail: company }).success;
-}
 
 const fieldsSchema = z.object({
   billPhotoUri: z
@@ -37,7 +33,7 @@ const fieldsSchema = z.object({
     .array(z.custom<Guest>())
     .min(1, toMessage('guestsMissing'))
     .max(MAX_GUEST_COUNT, toMessage('tooManyGuests'))
-    .refine((guests) => guests.every(isValidGuest), toMessage('guestInvalid')),
+    .refine((guests) => guests.every(isValidPerson), toMessage('guestInvalid')),
   totalText: amountSchema
     .refine((text) => text.trim() !== '', toMessage('totalMissing'))
     .refine((text) => parseOptionalAmount(text).cents !== 0, toMessage('totalZero')),

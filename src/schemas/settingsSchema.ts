@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 import { cleanText } from '@/utils/text';
 
 import { optionalTextSchema, toMessage } from './fields';

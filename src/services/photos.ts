@@ -1,4 +1,4 @@
-import { getReceipt, saveReceipt } from '@/database/receiptRepository';
+import { findReceipt, getReceipt, saveReceipt } from '@/database/receiptRepository';
 import { getSettings, updateSettings } from '@/database/settingsRepository';
 import { addUnreferencedPath } from '@/database/unreferencedPathRepository';
 
@@ -10,6 +10,12 @@ export interface PhotoSource {
   uri: string;
   /** Clockwise, a multiple of 90. */
   rotationDegrees: number;
+}
+
+export interface BillPhoto {
+  /** Absolute. `null` if the receipt has no photo or its file is missing. */
+  uri: string | null;
+  isFileMissing: boolean;
 }
 
 /** Replaces the receipt's photo. If it rejects, the previous photo is still attached. */
@@ -47,4 +53,17 @@ export async function recoverPendingPhoto(context: ServiceContext): Promise<void
   if (pendingPhotoReceiptId) {
     await attachPhoto(context, pendingPhotoReceiptId, { uri, rotationDegrees: 0 });
   }
+}
+
+/** Waits for a photo that is still being attached. */
+export function findBillPhoto(
+  { database, fileStore, receiptMutex }: ServiceContext,
+  receiptId: string,
+): Promise<BillPhoto> {
+  return receiptMutex.runExclusive(async () => {
+    const path = (await database.read((sql) => findReceipt(sql, receiptId)))?.billPhotoUri;
+    if (!path) return { uri: null, isFileMissing: false };
+    const uri = await fileStore.findUri(path);
+    return { uri, isFileMissing: uri === null };
+  });
 }

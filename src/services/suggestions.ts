@@ -21,7 +21,7 @@ export interface SuggestionRequest {
   /** The receipt being edited, whose own history entries are skipped. */
   receiptId: string;
   /** Identity keys of entries that are already on the receipt. */
-  excludedKeys: string[];
+  excludedKeys?: string[];
 }
 
 export function buildSuggestionKey({ label, detail }: Suggestion): string {
@@ -31,7 +31,7 @@ export function buildSuggestionKey({ label, detail }: Suggestion): string {
 /** Ranks word-prefix matches before substring matches, and favourites before history in each. */
 export function findSuggestions(
   { database }: ServiceContext,
-  { kind, query, receiptId, excludedKeys }: SuggestionRequest,
+  { kind, query, receiptId, excludedKeys = [] }: SuggestionRequest,
 ): Promise<Suggestion[]> {
   // The history returns one person once per source, and excluded entries use up rows too.
   const limit = (MAX_SUGGESTION_COUNT + excludedKeys.length) * GUEST_SOURCES.length;

@@ -33,3 +33,8 @@ export function validateNewGuest(
 export function joinNames(persons: Person[]): string {
   return persons.map((person) => person.name).join(', ');
 }
+
+/** Converts a favourite, a suggestion or the values of a person form. */
+export function toPerson({ label, detail }: { label: string; detail: string }): Person {
+  return { name: label, company: detail };
+}

@@ -1,20 +1,18 @@
+import clamp from 'lodash/clamp';
 import maxBy from 'lodash/maxBy';
 import minBy from 'lodash/minBy';
 import round from 'lodash/round';
 
+import type { Point, Size } from '@/interfaces/geometry';
 import { colors } from '@/styles/theme';
 
-export interface Point {
-  x: number;
-  y: number;
-}
-
-export interface Size {
-  width: number;
-  height: number;
-}
-
 export type Stroke = Point[];
+
+export interface Drawing {
+  /** The pad's size at the first stroke. It stays the coordinate system when the pad is resized. */
+  canvasSize: Size;
+  strokes: Stroke[];
+}
 
 export const STROKE_WIDTH = 2.6;
 /** A stroke whose bounding box has a shorter diagonal is a dot. */
@@ -54,12 +52,26 @@ export function buildStrokePath(stroke: Stroke): string {
 }
 
 /** Converts a touch on the pad to the coordinates of a canvas that is centred and fitted in it. */
-export function toCanvasPoint(touch: Point, padSize: Size, canvasSize: Size): Point {
+function toCanvasPoint(touch: Point, padSize: Size, canvasSize: Size): Point {
   const scale = Math.min(padSize.width / canvasSize.width, padSize.height / canvasSize.height);
   return {
-    x: (touch.x - padSize.width / 2) / scale + canvasSize.width / 2,
-    y: (touch.y - padSize.height / 2) / scale + canvasSize.height / 2,
+    x: (clamp(touch.x, 0, padSize.width) - padSize.width / 2) / scale + canvasSize.width / 2,
+    y: (clamp(touch.y, 0, padSize.height) - padSize.height / 2) / scale + canvasSize.height / 2,
   };
+}
+
+export function startStroke(drawing: Drawing | null, touch: Point, padSize: Size): Drawing {
+  const { canvasSize, strokes } = drawing ?? { canvasSize: padSize, strokes: [] };
+  return { canvasSize, strokes: [...strokes, [toCanvasPoint(touch, padSize, canvasSize)]] };
+}
+
+export function extendStroke(
+  { canvasSize, strokes }: Drawing,
+  touch: Point,
+  padSize: Size,
+): Drawing {
+  const stroke = [...(strokes.at(-1) ?? []), toCanvasPoint(touch, padSize, canvasSize)];
+  return { canvasSize, strokes: [...strokes.slice(0, -1), stroke] };
 }
 
 /** Returns an SVG document that is cropped to `strokes`. */

@@ -1,0 +1,73 @@
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { I18nextProvider } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+  SafeAreaView,
+} from 'react-native-safe-area-context';
+
+import { SheetHost } from '@/components/ui/SheetHost';
+import { ToastHost } from '@/components/ui/Toast';
+import { useStartup } from '@/hooks/useStartup';
+import { createI18n } from '@/i18n/createI18n';
+import type { Adapters } from '@/interfaces/adapters';
+import { RootNavigator } from '@/navigation/RootNavigator';
+import { ServicesProvider } from '@/providers/ServicesProvider';
+import { FatalErrorScreen } from '@/screens/FatalErrorScreen';
+import { SplashScreen } from '@/screens/SplashScreen';
+import { layout } from '@/styles/layout';
+import { colors } from '@/styles/theme';
+
+interface AppProps {
+  adapters: Adapters;
+}
+
+function AppContent({ adapters }: AppProps): ReactElement {
+  const { result, retryStartup } = useStartup(adapters);
+  if (!result) return <SplashScreen />;
+  if (result.outcome !== 'ready')
+    return <FatalErrorScreen cause={result.outcome} onRestart={retryStartup} />;
+
+  return (
+    <ErrorBoundary
+      onError={(error) => adapters.crashReporter.reportError(error)}
+      fallbackRender={({ resetErrorBoundary }) => (
+        <FatalErrorScreen cause="crash" onRestart={resetErrorBoundary} />
+      )}
+    >
+      <ServicesProvider services={result.services}>
+        <SheetHost>
+          <SafeAreaView edges={['left', 'right']} style={layout.fill}>
+            <RootNavigator />
+          </SafeAreaView>
+        </SheetHost>
+        <ToastHost />
+      </ServicesProvider>
+    </ErrorBoundary>
+  );
+}
+
+export function App({ adapters }: AppProps): ReactElement {
+  const [i18n] = useState(() => createI18n(adapters.system.language));
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <I18nextProvider i18n={i18n}>
+            <StatusBar style="light" />
+            <AppContent adapters={adapters} />
+          </I18nextProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: colors.header },
+});

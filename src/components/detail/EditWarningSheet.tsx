@@ -1,0 +1,35 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
+import { useAction } from '@/hooks/useAction';
+import { revertReceiptToDraft } from '@/services/revertReceipt';
+
+interface EditWarningSheetProps {
+  receiptId: string;
+  onClose: () => void;
+}
+
+export function EditWarningSheet({ receiptId, onClose }: EditWarningSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const revert = useAction(
+    async (services) => {
+      await revertReceiptToDraft(services, receiptId);
+      navigation.dispatch(StackActions.replace('Editor', { receiptId }));
+    },
+    { receiptId },
+  );
+  return (
+    <ConfirmationSheet
+      icon="pencil"
+      tone="warning"
+      title={t('detail.editTitle')}
+      message={t('detail.editMessage')}
+      confirmAction={{ label: t('common.edit'), onPress: revert.runOnce }}
+      isBusy={revert.isPending}
+      onClose={onClose}
+    />
+  );
+}

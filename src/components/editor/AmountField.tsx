@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/AppText';
+import { TextField, type TextFieldOptions } from '@/components/ui/TextField';
+import { useBreakpoints } from '@/hooks/useBreakpoints';
+import { useReceiptFormContext } from '@/hooks/useReceiptForm';
+import { MAX_COMPACT_FONT_SCALE, typography } from '@/styles/theme';
+
+interface AmountFieldProps extends TextFieldOptions {
+  name: 'totalText' | 'tipText';
+}
+
+export function AmountField(fieldProps: AmountFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const form = useReceiptFormContext();
+  const variant = useBreakpoints().isNarrow ? 'section' : 'amount';
+  const { fontFamily, fontSize } = typography[variant];
+  return (
+    <TextField
+      form={form}
+      isLabelVisible
+      isErrorTextHidden
+      prefix={
+        <AppText variant={variant} isCompact aria-hidden>
+          €
+        </AppText>
+      }
+      placeholder={t('editor.amountPlaceholder')}
+      inputMode="decimal"
+      autoComplete="off"
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      style={{ fontFamily, fontSize }}
+      {...fieldProps}
+    />
+  );
+}

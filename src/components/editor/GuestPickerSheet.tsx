@@ -1,0 +1,75 @@
+import xorBy from 'lodash/xorBy';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FavouriteRow } from '@/components/favourites/FavouriteRow';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Sheet } from '@/components/ui/Sheet';
+import { SheetFooter } from '@/components/ui/SheetFooter';
+import { useCountFavouriteUse } from '@/hooks/useFavourites';
+import { useGuestActions } from '@/hooks/useGuestActions';
+import { useReceiptFormContext } from '@/hooks/useReceiptForm';
+import type { Favourite } from '@/interfaces/models';
+import { includesPerson, listParticipants, toPerson } from '@/utils/participants';
+
+import { FavouriteSearch } from './FavouriteSearch';
+
+function CheckMark({ isChecked }: { isChecked: boolean }): ReactElement {
+  return isChecked ? (
+    <Icon name="checkmark-circle" size={28} color="focusBorder" />
+  ) : (
+    <Icon name="ellipse-outline" size={28} color="controlBorder" />
+  );
+}
+
+export function GuestPickerSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { addGuest } = useGuestActions();
+  const countFavouriteUse = useCountFavouriteUse();
+  const participants = listParticipants(useReceiptFormContext().getValues());
+  const [selection, setSelection] = useState<Favourite[]>([]);
+
+  function addSelection(): void {
+    for (const favourite of selection) {
+      const isAdded = addGuest({ ...toPerson(favourite), source: 'favourite' });
+      if (isAdded) countFavouriteUse(favourite.id);
+    }
+    onClose();
+  }
+
+  function renderRow(favourite: Favourite): ReactElement {
+    const isOnReceipt = includesPerson(participants, toPerson(favourite));
+    const isSelected = selection.some(({ id }) => id === favourite.id);
+    return (
+      <FavouriteRow
+        favourite={favourite}
+        role="checkbox"
+        aria-checked={isOnReceipt || isSelected}
+        disabled={isOnReceipt}
+        trailing={
+          isOnReceipt ? (
+            <Badge tone="success" icon="checkmark" label={t('guests.alreadyAdded')} />
+          ) : (
+            <CheckMark isChecked={isSelected} />
+          )
+        }
+        onPress={() => setSelection((current) => xorBy(current, [favourite], 'id'))}
+      />
+    );
+  }
+
+  return (
+    <Sheet title={t('guests.fromFavourites')} onClose={onClose}>
+      <FavouriteSearch kind="person" renderRow={renderRow} />
+      <SheetFooter>
+        <Button
+          label={t('guests.addCount', { count: selection.length })}
+          disabled={selection.length === 0}
+          onPress={addSelection}
+        />
+      </SheetFooter>
+    </Sheet>
+  );
+}

@@ -1,0 +1,69 @@
+import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DiscardSheet } from '@/components/ui/DiscardSheet';
+import { hideToast, showToast } from '@/components/ui/Toast';
+import { useAction } from '@/hooks/useAction';
+import type { Autosave } from '@/hooks/useAutosave';
+import { useReceiptFormContext } from '@/hooks/useReceiptForm';
+import { discardUntouchedDraft } from '@/services/drafts';
+import { saveReusableValues } from '@/services/favourites';
+import type { ServiceContext } from '@/services/serviceContext';
+
+/** Saves when the user leaves the editor, and asks first if saving is known to fail. */
+export function LeaveHandler({ autosaver, hasSaveFailed }: Autosave): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const form = useReceiptFormContext();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+
+  async function saveAndCleanUp(services: ServiceContext): Promise<void> {
+    const values = form.getValues();
+    if (await autosaver.flushChanges()) {
+      await Promise.all([
+        saveReusableValues(services, values, values.favouriteToggles),
+        discardUntouchedDraft(services, values.id),
+      ]);
+    } else if (!hasSaveFailed) {
+      offerRetry();
+    }
+  }
+
+  function offerRetry(): void {
+    showToast(t('editor.saveFailed'), {
+      label: t('common.retry'),
+      onPress: async () => {
+        if (!(await autosaver.flushChanges())) offerRetry();
+      },
+    });
+  }
+
+  const { mutate: finishEditing } = useAction(saveAndCleanUp);
+
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () => {
+        // A pending Undo would act on a form that no longer exists.
+        hideToast();
+        finishEditing();
+      }),
+    [navigation, finishEditing],
+  );
+
+  usePreventRemove(hasSaveFailed, async ({ data }) => {
+    if (await autosaver.flushChanges()) navigation.dispatch(data.action);
+    else setBlockedAction(data.action);
+  });
+
+  if (!blockedAction) return null;
+  return (
+    <DiscardSheet
+      onDiscard={() => {
+        autosaver.discardChanges();
+        navigation.dispatch(blockedAction);
+      }}
+      onClose={() => setBlockedAction(null)}
+    />
+  );
+}

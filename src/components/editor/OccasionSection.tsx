@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { useFieldOptions } from '@/hooks/useFieldOptions';
+import { setFieldValue, useReceiptFormContext } from '@/hooks/useReceiptForm';
+import type { FavouriteValues } from '@/schemas/favouriteSchema';
+import { isGenericOccasion } from '@/utils/hints';
+
+import { AutocompleteField } from './AutocompleteField';
+import { FavouritePicker } from './FavouritePicker';
+import { FavouriteToggle } from './FavouriteToggle';
+
+export function OccasionSection({ hasHostFields }: { hasHostFields: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const form = useReceiptFormContext();
+  const getFieldOptions = useFieldOptions();
+  const [occasion, isToggled] = useWatch({
+    control: form.control,
+    name: ['occasion', 'favouriteToggles.occasion'],
+  });
+
+  function fillOccasion({ label }: FavouriteValues): void {
+    setFieldValue(form, 'occasion', label);
+    Keyboard.dismiss();
+  }
+
+  return (
+    <>
+      <SectionTitle
+        title={t('fields.occasion')}
+        trailing={<FavouritePicker kind="occasion" onSelect={fillOccasion} />}
+      />
+      <Card>
+        <AutocompleteField
+          {...getFieldOptions('occasion')}
+          form={form}
+          name="occasion"
+          suggestionScope={{ kind: 'occasion', receiptId: form.getValues('id') }}
+          onSelect={fillOccasion}
+          returnKeyType={hasHostFields ? 'next' : 'done'}
+          onSubmitEditing={hasHostFields ? () => form.setFocus('hostName') : undefined}
+        />
+        {isGenericOccasion(occasion) && (
+          <Notice tone="warning" message={t('editor.genericOccasionHint')} />
+        )}
+        {occasion !== '' && (
+          <FavouriteToggle
+            input={{ kind: 'occasion', label: occasion, detail: '' }}
+            label={t('editor.addToFavourites')}
+            isOn={isToggled}
+            onChange={(isOn) => form.setValue('favouriteToggles.occasion', isOn)}
+          />
+        )}
+      </Card>
+    </>
+  );
+}

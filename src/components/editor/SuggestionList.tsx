@@ -1,0 +1,42 @@
+import { Fragment, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Divider } from '@/components/ui/Divider';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { type SuggestionProps, useSuggestions } from '@/hooks/useSuggestions';
+import { buildSuggestionKey } from '@/services/suggestions';
+import { spacing } from '@/styles/theme';
+
+export function SuggestionList(props: SuggestionProps): ReactElement | null {
+  const { suggestions, selectSuggestion } = useSuggestions(props);
+  if (suggestions.length === 0) return null;
+
+  return (
+    <View style={styles.list}>
+      {suggestions.map((suggestion, index) => (
+        <Fragment key={buildSuggestionKey(suggestion)}>
+          {index > 0 && <Divider />}
+          <ListRow
+            leading={
+              suggestion.favouriteId ? (
+                <Icon name="star" color="focusBorder" />
+              ) : (
+                <Icon name="time-outline" color="mutedText" />
+              )
+            }
+            title={suggestion.label}
+            subtitle={suggestion.detail}
+            onPress={() => selectSuggestion(suggestion)}
+            style={styles.row}
+          />
+        </Fragment>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { marginVertical: -spacing.xs, paddingHorizontal: spacing.md },
+  row: { gap: spacing.sm, paddingVertical: 6 },
+});

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Logo } from '@/components/ui/Logo';
+import { useBreakpoints } from '@/hooks/useBreakpoints';
+import { useCreateReceipt } from '@/hooks/useCreateReceipt';
+import { colors, radii, spacing } from '@/styles/theme';
+
+export function NoReceipts(): ReactElement {
+  const { t } = useTranslation();
+  const { isShort } = useBreakpoints();
+  const createReceipt = useCreateReceipt();
+  return (
+    <EmptyState
+      illustration={
+        <View style={styles.ring}>
+          <View style={styles.circle}>
+            <Logo size={isShort ? 60 : 86} />
+          </View>
+        </View>
+      }
+      title={t('receipts.emptyTitle')}
+      message={t('receipts.emptyMessage')}
+    >
+      <Button icon="add" label={t('receipts.new')} onPress={createReceipt} />
+    </EmptyState>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: { padding: spacing.md, borderRadius: radii.round, backgroundColor: colors.accentTint },
+  circle: { padding: spacing.xxl, borderRadius: radii.round, backgroundColor: colors.header },
+});

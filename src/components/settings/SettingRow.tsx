@@ -1,0 +1,42 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar } from '@/components/ui/Avatar';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { useFieldOptions } from '@/hooks/useFieldOptions';
+import type { Settings } from '@/interfaces/models';
+import type { EditableSetting } from '@/schemas/settingsSchema';
+
+import { SettingSheet } from './SettingSheet';
+
+interface SettingRowProps {
+  setting: EditableSetting;
+  settings: Settings;
+}
+
+export function SettingRow({ setting, settings }: SettingRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { icon } = useFieldOptions()(setting);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const value = settings[setting];
+  return (
+    <>
+      <ListRow
+        leading={<Avatar icon={icon} />}
+        overline={t(`settings.${setting}.label`)}
+        title={value || t('settings.notSet')}
+        isTitleMuted={!value}
+        trailing={<Icon name="chevron-forward" color="mutedText" />}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <SettingSheet
+          setting={setting}
+          initialValue={value}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { AppText } from '@/components/ui/AppText';
+import { FormSheet } from '@/components/ui/FormSheet';
+import { TextField } from '@/components/ui/TextField';
+import { updateSettings } from '@/database/settingsRepository';
+import { useAction } from '@/hooks/useAction';
+import { useFieldOptions } from '@/hooks/useFieldOptions';
+import { type EditableSetting, settingSchemas } from '@/schemas/settingsSchema';
+
+interface SettingSheetProps {
+  setting: EditableSetting;
+  initialValue: string;
+  onClose: () => void;
+}
+
+export function SettingSheet({ setting, initialValue, onClose }: SettingSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const fieldOptions = useFieldOptions()(setting);
+  const form = useForm<{ value: string }>({
+    resolver: zodResolver(z.object({ value: settingSchemas[setting] })),
+    defaultValues: { value: initialValue },
+  });
+  const { runOnce: submitForm } = useAction(({ database }) =>
+    form.handleSubmit(async ({ value }) => {
+      await database.write((sql) => updateSettings(sql, { [setting]: value }));
+      onClose();
+    })(),
+  );
+
+  return (
+    <FormSheet
+      title={fieldOptions.label}
+      isDirty={form.formState.isDirty}
+      submitAction={{ label: t('common.save'), onPress: submitForm }}
+      onClose={onClose}
+    >
+      <TextField
+        {...fieldOptions}
+        form={form}
+        name="value"
+        autoFocus
+        returnKeyType="done"
+        onSubmitEditing={() => submitForm()}
+      />
+      <AppText variant="caption" color="mutedText">
+        {t(`settings.${setting}.description`)}
+      </AppText>
+    </FormSheet>
+  );
+}

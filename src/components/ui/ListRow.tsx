@@ -1,0 +1,84 @@
+import type { ReactElement, ReactNode } from 'react';
+import {
+  type AccessibilityProps,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
+
+import { layout } from '@/styles/layout';
+import { sizes, spacing } from '@/styles/theme';
+
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+export interface ListRowProps extends AccessibilityProps {
+  leading: ReactNode;
+  /** A caption above the title. */
+  overline?: string;
+  title: string;
+  isTitleMuted?: boolean;
+  subtitle?: string;
+  trailing?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+  disabled?: boolean;
+  onPress?: () => void;
+}
+
+function Caption({ text }: { text?: string }): ReactElement | null {
+  if (!text) return null;
+  return (
+    <AppText variant="caption" color="mutedText" numberOfLines={3}>
+      {text}
+    </AppText>
+  );
+}
+
+export function ListRow({
+  leading,
+  overline,
+  title,
+  isTitleMuted,
+  subtitle,
+  trailing,
+  style,
+  onPress,
+  ...touchableProps
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {leading}
+      <View style={layout.fill}>
+        <Caption text={overline} />
+        <AppText
+          variant={isTitleMuted ? 'body' : 'bodyStrong'}
+          color={isTitleMuted ? 'mutedText' : 'text'}
+          numberOfLines={3}
+        >
+          {title}
+        </AppText>
+        <Caption text={subtitle} />
+      </View>
+      {trailing}
+    </>
+  );
+  if (!onPress) return <View style={[styles.row, style]}>{content}</View>;
+
+  const label = [overline, title, subtitle].filter(Boolean).join(', ');
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={[styles.row, style]} {...touchableProps}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+    paddingVertical: 10,
+  },
+});

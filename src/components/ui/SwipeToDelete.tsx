@@ -1,0 +1,60 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { colors } from '@/styles/theme';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+interface SwipeToDeleteProps {
+  deleteLabel: string;
+  onDelete: () => void;
+  /** `isOpen` is true from the start of the swipe, so that the row can ignore its press. */
+  children: (isOpen: boolean) => ReactNode;
+}
+
+export function SwipeToDelete({
+  deleteLabel,
+  onDelete,
+  children,
+}: SwipeToDeleteProps): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <Swipeable
+      overshootRight={false}
+      childrenContainerStyle={styles.row}
+      onSwipeableOpenStartDrag={() => setIsOpen(true)}
+      onSwipeableClose={() => setIsOpen(false)}
+      renderRightActions={() => (
+        <Touchable
+          aria-label={deleteLabel}
+          aria-hidden={!isOpen}
+          disabled={!isOpen}
+          onPress={onDelete}
+          style={styles.action}
+        >
+          <Icon name="trash-outline" color="onDanger" />
+          <AppText variant="tile" color="onDanger" isCompact>
+            {t('common.delete')}
+          </AppText>
+        </Touchable>
+      )}
+    >
+      {children(isOpen)}
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { backgroundColor: colors.surface },
+  action: {
+    width: 88,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.danger,
+  },
+});

@@ -1,0 +1,34 @@
+import { StyleSheet } from 'react-native';
+
+import { colors, fonts, radii, sizes, spacing, typography } from '@/styles/theme';
+
+export const fieldStyles = StyleSheet.create({
+  field: { gap: spacing.sm },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.input,
+    paddingHorizontal: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.input,
+    backgroundColor: colors.surface,
+  },
+  focusedBox: { borderColor: colors.focusBorder },
+  invalidBox: { borderColor: colors.danger, backgroundColor: colors.dangerTint },
+  // No lineHeight: it shifts the text of a TextInput on iOS.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    paddingHorizontal: 0,
+    paddingTop: 14,
+    paddingBottom: 14,
+    color: colors.text,
+    fontFamily: fonts.regular,
+    fontSize: typography.body.fontSize,
+    // The box shows the focus.
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+});

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, Keyboard } from 'react-native';
+
+import { hideToast } from '@/components/ui/Toast';
+import { describeMissingFields } from '@/i18n/describeMissingFields';
+import { CHECKED_FIELDS, type CheckedField } from '@/schemas/receiptSchema';
+import { saveReusableValues } from '@/services/favourites';
+import { findBillPhoto } from '@/services/photos';
+import type { Autosaver } from '@/utils/autosaver';
+
+import { useAction } from './useAction';
+import type { ReceiptForm } from './useReceiptForm';
+
+/** Returns the handler of "Check & sign". */
+export function useCheckAndSign(
+  form: ReceiptForm,
+  autosaver: Autosaver,
+  scrollToField: (field: CheckedField) => void,
+): () => void {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const receiptId = form.getValues('id');
+
+  function revealErrors(errors: object): void {
+    const failingFields = CHECKED_FIELDS.filter((field) => field in errors);
+    const [firstField] = failingFields;
+    if (!firstField) return;
+    scrollToField(firstField);
+    form.setFocus(firstField);
+    AccessibilityInfo.announceForAccessibility(describeMissingFields(t, failingFields));
+  }
+
+  async function openSignature(): Promise<void> {
+    // A pending Undo must not change the receipt after its summary is shown.
+    hideToast();
+    // Also without changes, because a receipt that was reverted to a draft becomes complete here.
+    autosaver.scheduleSave();
+    if (await autosaver.flushChanges()) navigation.navigate('Signature', { receiptId });
+  }
+
+  const { runOnce } = useAction(
+    async (services) => {
+      Keyboard.dismiss();
+      await saveReusableValues(services, form.getValues(), form.getValues('favouriteToggles'));
+      form.setValue('billPhotoUri', (await findBillPhoto(services, receiptId)).uri);
+      await form.handleSubmit(openSignature, revealErrors)();
+    },
+    { receiptId },
+  );
+  return runOnce;
+}

@@ -1,0 +1,29 @@
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '@/components/ui/Toast';
+import { useServices } from '@/providers/ServicesProvider';
+import { type DropboxStatus, getDropboxStatus, linkDropbox } from '@/services/dropboxAccount';
+
+import { type ActionResult, useAction } from './useAction';
+
+/** `undefined` while loading. */
+export function useDropboxStatus(): DropboxStatus | undefined {
+  const services = useServices();
+  return useQuery({ queryKey: ['dropboxStatus'], queryFn: () => getDropboxStatus(services) }).data;
+}
+
+/** Signs in to Dropbox and resumes the pending uploads. */
+export function useLinkDropbox(onLinked?: () => void): ActionResult {
+  const { t } = useTranslation();
+  return useAction(
+    async (services) => {
+      const outcome = await linkDropbox(services);
+      if (outcome === 'failed') showToast(t('dropbox.linkFailed'));
+      if (outcome !== 'linked') return;
+      void services.uploadQueue.processUploads();
+      onLinked?.();
+    },
+    { channel: 'dropbox' },
+  );
+}

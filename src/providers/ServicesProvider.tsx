@@ -1,0 +1,44 @@
+import { QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { createContext, type ReactElement, type ReactNode, use, useEffect, useState } from 'react';
+
+import type { Services } from '@/services/startServices';
+
+interface ServicesProviderProps {
+  services: Services;
+  children: ReactNode;
+}
+
+const ServicesContext = createContext<Services | null>(null);
+
+function createQueryClient({ crashReporter }: Services): QueryClient {
+  return new QueryClient({
+    queryCache: new QueryCache({ onError: (error) => crashReporter.reportError(error) }),
+    // The data is local: it needs no network and changes only through a commit.
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 },
+      mutations: { networkMode: 'always' },
+    },
+  });
+}
+
+export function ServicesProvider({ services, children }: ServicesProviderProps): ReactElement {
+  const [queryClient] = useState(() => createQueryClient(services));
+
+  useEffect(
+    () => services.database.subscribeToCommits(() => void queryClient.invalidateQueries()),
+    [services, queryClient],
+  );
+  useEffect(() => services.uploadQueue.startProcessing(), [services]);
+
+  return (
+    <ServicesContext value={services}>
+      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+    </ServicesContext>
+  );
+}
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('useServices: expected a ServicesProvider ancestor');
+  return services;
+}

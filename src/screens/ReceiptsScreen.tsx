@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { NoReceipts } from '@/components/receipts/NoReceipts';
+import { ReceiptCell } from '@/components/receipts/ReceiptCell';
+import { StatusFilter } from '@/components/receipts/StatusFilter';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Logo } from '@/components/ui/Logo';
+import { PagedList } from '@/components/ui/PagedList';
+import { SearchField } from '@/components/ui/SearchField';
+import { TabHeader } from '@/components/ui/TabHeader';
+import { useReceiptList } from '@/hooks/useReceiptList';
+import { useReceiptFilterStore } from '@/stores/receiptFilterStore';
+import { layout } from '@/styles/layout';
+
+export function ReceiptsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { query, status, setQuery, clearFilter } = useReceiptFilterStore();
+  const receiptList = useReceiptList({ query, status });
+  // Placeholder data is the result of the previous filter.
+  const isFiltered = query !== '' || status !== null || receiptList.isPlaceholderData;
+  const hasNoReceipts = !isFiltered && receiptList.data?.length === 0;
+
+  const noMatch = (
+    <EmptyState
+      illustration="search"
+      title={t('receipts.noMatchTitle')}
+      message={t('receipts.noMatchMessage')}
+    >
+      <Button variant="secondary" label={t('receipts.clearFilters')} onPress={clearFilter} />
+    </EmptyState>
+  );
+
+  return (
+    <>
+      <TabHeader title={t('receipts.title')} leading={<Logo size={40} />}>
+        {!hasNoReceipts && (
+          <>
+            <SearchField
+              variant="onHeader"
+              placeholder={t('receipts.searchPlaceholder')}
+              query={query}
+              onChange={setQuery}
+            />
+            <StatusFilter />
+          </>
+        )}
+      </TabHeader>
+      <PagedList
+        query={receiptList}
+        filterKey={`${status} ${query}`}
+        emptyState={hasNoReceipts ? <NoReceipts /> : noMatch}
+        contentStyle={layout.tabContent}
+        renderItem={(receipt, previousReceipt, nextReceipt) => (
+          <ReceiptCell
+            receipt={receipt}
+            previousReceipt={previousReceipt}
+            nextReceipt={nextReceipt}
+          />
+        )}
+      />
+    </>
+  );
+}
