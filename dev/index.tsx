@@ -1,0 +1,11 @@
+import { registerRootComponent } from 'expo';
+
+import { App } from '@/App';
+
+import { createPreviewAdapters } from './createPreviewAdapters';
+
+const adapters = createPreviewAdapters();
+// Browser tests listen for this event to inspect storage and to inject faults.
+dispatchEvent(new CustomEvent('previewadapters', { detail: adapters }));
+
+registerRootComponent(() => <App adapters={adapters} />);

@@ -1,0 +1,28 @@
+import { getSettings, updateSettings } from '@/database/settingsRepository';
+import type { Adapters } from '@/interfaces/adapters';
+import type { SqlConnection } from '@/interfaces/storage';
+import { startServices } from '@/services/startServices';
+
+import { SAMPLE_HOST, seedSampleData } from './sampleData';
+
+const RECEIPT_COUNT_BY_SEED: Record<string, number> = { usual: 1_000, large: 10_000 };
+
+/** Opens the database and fills it, unless it already has a host. */
+export async function seedDatabase(adapters: Adapters, seedName: string): Promise<SqlConnection> {
+  const connection = await adapters.openSqlConnection();
+  const context = await startServices({ ...adapters, openSqlConnection: async () => connection });
+  if ((await context.database.read(getSettings)).hostName) return connection;
+
+  await context.database.write((sql) =>
+    updateSettings(sql, { ...SAMPLE_HOST, defaultEmail: 'belege@kanzlei.example' }),
+  );
+  const receiptCount = RECEIPT_COUNT_BY_SEED[seedName];
+  if (receiptCount) {
+    // Imported on demand, so that the generator is not part of the measured start-up.
+    const { seedGeneratedData } = await import('./generatedData');
+    await seedGeneratedData(context, receiptCount);
+  } else {
+    await seedSampleData(context);
+  }
+  return connection;
+}

@@ -1,0 +1,25 @@
+import { createSystem } from '@/adapters/system';
+import type { System } from '@/interfaces/system';
+
+import { getOption } from '../options';
+import { showDialog } from './systemDialogs';
+
+export function createPreviewSystem(): System {
+  const system = createSystem();
+  const language = getOption('language');
+
+  // Escape stands in for Android's back button, which calls only the newest listener.
+  const backListeners = new Set<() => void>();
+  addEventListener('keyup', ({ key }) => key === 'Escape' && [...backListeners].at(-1)?.());
+
+  return {
+    ...system,
+    language: language === 'de' || language === 'en' ? language : system.language,
+    openAppSettings: () => showDialog('System settings', [], { Close: undefined }),
+    playSuccessHaptic: () => Promise.resolve(),
+    interceptBackButton(listener) {
+      backListeners.add(listener);
+      return () => backListeners.delete(listener);
+    },
+  };
+}
