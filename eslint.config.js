@@ -54,6 +54,7 @@ const MISSING_GLOBALS = ['Buffer', 'Temporal', 'crypto', 'document', 'localStora
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'android', 'ios', 'test-results']),
   expoConfig,
+  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['src/**', 'index.tsx'],
     rules: {
@@ -63,7 +64,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['{src,dev,plugins}/**/*.{ts,tsx}'],
+    files: ['{src,dev}/**/*.{ts,tsx}'],
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-explicit-any': 'error',
