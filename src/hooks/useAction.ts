@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/ui/Toast';
 import type { ErrorContext } from '@/interfaces/system';
 import { useServices } from '@/providers/ServicesProvider';
-import type { Services } from '@/services/startServices';
+import type { Services } from '@/services/serviceContext';
 
 interface ActionOptions extends ErrorContext {
   mutationKey?: MutationKey;

@@ -13,16 +13,13 @@ export function useDropboxStatus(): DropboxStatus | undefined {
   return useQuery({ queryKey: ['dropboxStatus'], queryFn: () => getDropboxStatus(services) }).data;
 }
 
-/** Signs in to Dropbox and resumes the pending uploads. */
 export function useLinkDropbox(onLinked?: () => void): ActionResult {
   const { t } = useTranslation();
   return useAction(
     async (services) => {
       const outcome = await linkDropbox(services);
       if (outcome === 'failed') showToast(t('dropbox.linkFailed'));
-      if (outcome !== 'linked') return;
-      void services.uploadQueue.processUploads();
-      onLinked?.();
+      if (outcome === 'linked') onLinked?.();
     },
     { channel: 'dropbox' },
   );

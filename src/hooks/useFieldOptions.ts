@@ -6,14 +6,17 @@ import type { TextFieldOptions } from '@/components/ui/TextField';
 /** Autocorrection would change proper names. */
 const NAME_INPUT = { autoCapitalize: 'words', autoCorrect: false } as const;
 
+/** Grows with its text. Return still submits. */
+const WRAPPING_INPUT = { multiline: true, scrollEnabled: false, autoComplete: 'off' } as const;
+
 const INPUT_OPTIONS = {
   name: { ...NAME_INPUT, icon: 'person-outline', autoComplete: 'off' },
   company: { ...NAME_INPUT, icon: 'business-outline', autoComplete: 'off' },
   hostName: { ...NAME_INPUT, icon: 'person-outline', autoComplete: 'name' },
   hostCompany: { ...NAME_INPUT, icon: 'business-outline', autoComplete: 'organization' },
   placeName: { ...NAME_INPUT, icon: 'restaurant-outline', autoComplete: 'off' },
-  placeAddress: { ...NAME_INPUT, icon: 'location-outline', autoComplete: 'off' },
-  occasion: { autoCapitalize: 'sentences', icon: 'chatbubbles-outline', autoComplete: 'off' },
+  placeAddress: { ...NAME_INPUT, ...WRAPPING_INPUT, icon: 'location-outline' },
+  occasion: { ...WRAPPING_INPUT, autoCapitalize: 'sentences', icon: 'chatbubbles-outline' },
   defaultEmail: {
     autoCapitalize: 'none',
     autoCorrect: false,

@@ -8,7 +8,8 @@ import { useEffect, useState } from 'react';
 
 import { NewerFormatError } from '@/database/database';
 import type { Adapters } from '@/interfaces/adapters';
-import { type Services, startServices } from '@/services/startServices';
+import type { Services } from '@/services/serviceContext';
+import { startServices } from '@/services/startServices';
 import { fonts } from '@/styles/theme';
 
 type StartupResult =

@@ -1,7 +1,7 @@
 import { QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, type ReactElement, type ReactNode, use, useEffect, useState } from 'react';
 
-import type { Services } from '@/services/startServices';
+import type { Services } from '@/services/serviceContext';
 
 interface ServicesProviderProps {
   services: Services;

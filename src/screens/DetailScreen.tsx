@@ -127,5 +127,5 @@ const styles = StyleSheet.create({
   page: { flex: 1, paddingBottom: spacing.lg },
   pdfCard: { flex: 4, marginTop: spacing.lg, padding: 0 },
   sideColumn: { flex: 3 },
-  historyBelow: { maxHeight: 220 },
+  historyBelow: { maxHeight: '46%' },
 });

@@ -1,7 +1,7 @@
 import { getSettings, updateSettings } from '@/database/settingsRepository';
 import type { LinkResult } from '@/interfaces/dropbox';
 
-import type { ServiceContext } from './serviceContext';
+import type { ServiceContext, Services } from './serviceContext';
 
 /** `expired`: an account was linked, but Dropbox refuses its token or the token is lost. */
 export type DropboxStatus = 'unavailable' | 'unlinked' | 'expired' | 'linked';
@@ -16,16 +16,19 @@ export async function getDropboxStatus({
   return dropboxAccountName ? 'expired' : 'unlinked';
 }
 
+/** Signs in and resumes the pending uploads. */
 export async function linkDropbox({
   database,
   dropbox,
-}: ServiceContext): Promise<LinkResult['outcome']> {
+  uploadQueue,
+}: Services): Promise<LinkResult['outcome']> {
   if (!dropbox) return 'failed';
   const result = await dropbox.linkAccount();
   if (result.outcome === 'linked') {
     await database.write((sql) =>
       updateSettings(sql, { dropboxLinked: true, dropboxAccountName: result.accountName }),
     );
+    void uploadQueue.processUploads();
   }
   return result.outcome;
 }

@@ -1,7 +1,7 @@
 import { type DispatchRequest, startDispatch } from './dispatches';
 import { getDropboxStatus } from './dropboxAccount';
 import { handOverPdf, type HandoverPrompt } from './handover';
-import type { Services } from './startServices';
+import type { Services } from './serviceContext';
 
 /** What the user has to be asked before a dispatch can go on. */
 export type DispatchPrompt =

@@ -8,12 +8,8 @@ import { discardUntouchedDraft } from './drafts';
 import { deleteOrphanedToken } from './dropboxAccount';
 import { recoverPendingPhoto } from './photos';
 import { deleteUnreferencedFiles } from './receiptFiles';
-import type { ServiceContext } from './serviceContext';
-import { createUploadQueue, type UploadQueue } from './uploadQueue';
-
-export interface Services extends ServiceContext {
-  uploadQueue: UploadQueue;
-}
+import type { ServiceContext, Services } from './serviceContext';
+import { createUploadQueue } from './uploadQueue';
 
 async function discardUntouchedDrafts(context: ServiceContext): Promise<void> {
   for (const receiptId of await context.database.read(listBlankDraftIds)) {

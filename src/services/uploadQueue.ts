@@ -3,21 +3,12 @@ import { Mutex } from 'async-mutex';
 import { findOldestPendingUpload } from '@/database/dispatchRepository';
 import type { Dispatch } from '@/interfaces/models';
 import type { Unsubscribe } from '@/interfaces/system';
-import { createUploadQueueStore, type UploadQueueStore } from '@/stores/uploadQueueStore';
+import { createUploadQueueStore } from '@/stores/uploadQueueStore';
 
 import { attemptUpload } from './attemptUpload';
 import { runDispatchAttempt } from './dispatches';
 import { getDropboxStatus } from './dropboxAccount';
-import type { ServiceContext } from './serviceContext';
-
-/** Uploads the pending Dropbox dispatches one at a time, oldest first. */
-export interface UploadQueue {
-  store: UploadQueueStore;
-  /** Processes the queue now, on every return to the foreground and on every network change. */
-  startProcessing(): Unsubscribe;
-  /** Resolves when no upload is due. Never rejects. */
-  processUploads(): Promise<void>;
-}
+import type { ServiceContext, UploadQueue } from './serviceContext';
 
 export function createUploadQueue(context: ServiceContext): UploadQueue {
   const { crashReporter, database, dropbox, networkMonitor, system } = context;

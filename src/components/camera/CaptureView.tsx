@@ -1,6 +1,6 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -11,7 +11,7 @@ import type { CameraHandle } from '@/interfaces/capture';
 import { useServices } from '@/providers/ServicesProvider';
 import type { PhotoSource } from '@/services/photos';
 import { layout } from '@/styles/layout';
-import { colors, radii, sizes, spacing } from '@/styles/theme';
+import { colors, radii, spacing } from '@/styles/theme';
 
 import { FrameGuides } from './FrameGuides';
 
@@ -30,6 +30,8 @@ export function CaptureView({
 }: CaptureViewProps): ReactElement {
   const { t } = useTranslation();
   const { Viewfinder } = useServices().camera;
+  // Keeps the viewfinder upright, like a bill, on a tablet in landscape orientation.
+  const maxWidth = useWindowDimensions().height * 0.6;
   const cameraRef = useRef<CameraHandle>(null);
   const [isReady, setIsReady] = useState(false);
   const capture = useAction(
@@ -41,7 +43,7 @@ export function CaptureView({
   );
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, { maxWidth }]}>
       <View style={styles.viewfinder}>
         <Viewfinder
           ref={cameraRef}
@@ -63,7 +65,7 @@ export function CaptureView({
           </AppText>
         </View>
       )}
-      <View style={[layout.row, styles.controls]}>
+      <View style={layout.row}>
         <Touchable aria-label={t('photo.library')} onPress={onOpenLibrary} style={styles.library}>
           <Icon name="images" size={28} color="headerText" />
           <AppText variant="badge" color="headerText" isCompact>
@@ -85,14 +87,20 @@ export function CaptureView({
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, gap: spacing.md, paddingHorizontal: spacing.md, paddingBottom: spacing.lg },
+  container: {
+    flex: 1,
+    alignSelf: 'center',
+    width: '100%',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.lg,
+  },
   viewfinder: {
     flex: 1,
     borderRadius: radii.sheet,
     backgroundColor: colors.headerControl,
     overflow: 'hidden',
   },
-  controls: { alignSelf: 'center', width: '100%', maxWidth: sizes.dialogWidth },
   library: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
   shutterRing: {
     padding: spacing.xs,

@@ -3,18 +3,18 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { TextField, type TextFieldOptions } from '@/components/ui/TextField';
-import { useBreakpoints } from '@/hooks/useBreakpoints';
 import { useReceiptFormContext } from '@/hooks/useReceiptForm';
 import { MAX_COMPACT_FONT_SCALE, typography } from '@/styles/theme';
 
 interface AmountFieldProps extends TextFieldOptions {
   name: 'totalText' | 'tipText';
+  isSmall: boolean;
 }
 
-export function AmountField(fieldProps: AmountFieldProps): ReactElement {
+export function AmountField({ isSmall, ...fieldProps }: AmountFieldProps): ReactElement {
   const { t } = useTranslation();
   const form = useReceiptFormContext();
-  const variant = useBreakpoints().isNarrow ? 'section' : 'amount';
+  const variant = isSmall ? 'section' : 'amount';
   const { fontFamily, fontSize } = typography[variant];
   return (
     <TextField

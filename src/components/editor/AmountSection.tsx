@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/FieldError';
 import { Notice } from '@/components/ui/Notice';
 import { SectionTitle } from '@/components/ui/SectionTitle';
+import { useBreakpoints } from '@/hooks/useBreakpoints';
 import { useFormat } from '@/hooks/useFormat';
 import { useReceiptFormContext } from '@/hooks/useReceiptForm';
 import { layout } from '@/styles/layout';
@@ -25,6 +26,9 @@ export function AmountSection(): ReactElement {
   const { errors } = useFormState({ control, name: ['totalText', 'tipText'] });
   const totalCents = parseOptionalAmount(totalText).cents;
   const tipCents = parseOptionalAmount(tipText).cents;
+  const { isNarrow } = useBreakpoints();
+  const needsSmallType =
+    isNarrow || totalText.length > '999.99'.length || tipText.length > '99.99'.length;
 
   return (
     <>
@@ -34,6 +38,7 @@ export function AmountSection(): ReactElement {
           <View style={styles.total}>
             <AmountField
               name="totalText"
+              isSmall={needsSmallType}
               label={t('editor.total')}
               // The tip's upper limit is the total.
               onChangeText={() => errors.tipText && void trigger('tipText')}
@@ -42,7 +47,12 @@ export function AmountSection(): ReactElement {
             />
           </View>
           <View style={styles.tip}>
-            <AmountField name="tipText" label={t('editor.tip')} returnKeyType="done" />
+            <AmountField
+              name="tipText"
+              isSmall={needsSmallType}
+              label={t('editor.tip')}
+              returnKeyType="done"
+            />
           </View>
         </View>
         <FieldError error={errors.totalText} />

@@ -78,7 +78,7 @@ export function BillSection(): ReactElement {
       <Touchable
         aria-label={t('photo.view')}
         onPress={() => navigation.navigate('Photo', { receiptId })}
-        style={[styles.thumbnail, isWide && styles.largeThumbnail]}
+        style={[styles.thumbnail, isWide && layout.fill]}
       >
         <Image
           source={photo?.uri}
@@ -94,10 +94,10 @@ export function BillSection(): ReactElement {
   return (
     <>
       <SectionTitle title={t('editor.bill')} />
-      <Card>
+      <Card style={isWide && layout.fill}>
         {hasAttachFailed && <Notice tone="danger" message={t('photo.attachFailed')} />}
         {photo?.isFileMissing && <Notice tone="danger" message={t('photo.fileMissing')} />}
-        <View style={[styles.stack, isSideBySide && styles.sideBySide]}>
+        <View style={[styles.stack, isSideBySide && styles.sideBySide, isWide && layout.fill]}>
           {renderPhotoArea()}
           {!isAttaching && <FieldError error={error} />}
           <View style={[styles.stack, isSideBySide && layout.fill]}>
@@ -133,6 +133,7 @@ const styles = StyleSheet.create({
   stack: { gap: spacing.md },
   sideBySide: { flexDirection: 'row' },
   placeholder: {
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: 108,
@@ -151,5 +152,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceMuted,
     overflow: 'hidden',
   },
-  largeThumbnail: { minHeight: 380 },
 });

@@ -1,4 +1,4 @@
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -29,45 +29,54 @@ interface EditorBodyProps {
 export function EditorBody({ autosaver, hasHostFields }: EditorBodyProps): ReactElement {
   const { isWide } = useBreakpoints();
   const isMotionReduced = useReducedMotion();
+  const [top, setTop] = useState(0);
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const pageRef = useRef<View>(null);
-  const sectionViewsRef = useRef(new Map<Section, View | null>());
+  const [sectionViews] = useState(() => new Map<Section, View | null>());
 
   function scrollToField(field: CheckedField): void {
     if (!pageRef.current) return;
-    sectionViewsRef.current
-      .get(SECTION_BY_FIELD[field])
-      ?.measureLayout(pageRef.current, (_x, y) => {
-        scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced });
-      });
+    sectionViews.get(SECTION_BY_FIELD[field])?.measureLayout(pageRef.current, (_x, y) => {
+      scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced });
+    });
   }
 
   const checkAndSign = useCheckAndSign(useReceiptFormContext(), autosaver, scrollToField);
 
   function renderSection(section: Section, content: ReactElement): ReactElement {
-    return <View ref={(view) => void sectionViewsRef.current.set(section, view)}>{content}</View>;
+    return <View ref={(view) => void sectionViews.set(section, view)}>{content}</View>;
   }
 
   return (
     <>
-      <EditorScrollView ref={scrollViewRef}>
-        <View ref={pageRef} style={[layout.page, isWide && layout.twoColumnPage, styles.page]}>
-          <View style={isWide && styles.billColumn}>{renderSection('bill', <BillSection />)}</View>
-          <View style={isWide && styles.entryColumn}>
+      <View
+        style={[layout.fill, isWide && [layout.page, layout.twoColumnPage, styles.columns]]}
+        onLayout={({ nativeEvent }) => setTop(nativeEvent.layout.y)}
+      >
+        {/* In its own column, the bill stays visible while the user copies from it. */}
+        {isWide && (
+          <View style={styles.billColumn}>
+            <BillSection />
+          </View>
+        )}
+        <EditorScrollView ref={scrollViewRef} top={top}>
+          <View ref={pageRef} style={[layout.page, styles.page]}>
+            {!isWide && renderSection('bill', <BillSection />)}
             {renderSection('place', <PlaceSection />)}
             {renderSection('occasion', <OccasionSection hasHostFields={hasHostFields} />)}
             {renderSection('participants', <ParticipantsSection hasHostFields={hasHostFields} />)}
             {renderSection('amount', <AmountSection />)}
           </View>
-        </View>
-      </EditorScrollView>
+        </EditorScrollView>
+      </View>
       <EditorFooter onCheckAndSign={checkAndSign} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  // The scroll view's page has its own horizontal padding.
+  columns: { gap: spacing.sm, paddingRight: spacing.sm },
+  billColumn: { width: '42%', paddingBottom: spacing.xl },
   page: { paddingBottom: spacing.xl },
-  billColumn: { flex: 5 },
-  entryColumn: { flex: 6 },
 });

@@ -1,5 +1,5 @@
 import clamp from 'lodash/clamp';
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -16,17 +16,18 @@ const FIELD_HEIGHT = 80;
 
 interface EditorScrollViewProps {
   ref: Ref<KeyboardAwareScrollViewRef>;
+  /** The distance from the top of the window. */
+  top: number;
   children: ReactNode;
 }
 
 /** Keeps the focused field visible, with as many of its suggestions as fit above the keyboard. */
-export function EditorScrollView({ ref, children }: EditorScrollViewProps): ReactElement {
+export function EditorScrollView({ ref, top, children }: EditorScrollViewProps): ReactElement {
   const windowHeight = useWindowDimensions().height;
   const keyboardHeight = useKeyboardState(({ height }) => height);
-  const [top, setTop] = useState(0);
   const spaceBelowField = windowHeight - top - keyboardHeight - FIELD_HEIGHT;
   return (
-    <View style={layout.fill} onLayout={({ nativeEvent }) => setTop(nativeEvent.layout.y)}>
+    <View style={layout.fill}>
       <KeyboardAwareScrollView
         ref={ref}
         bottomOffset={clamp(spaceBelowField, 0, SUGGESTION_LIST_HEIGHT)}

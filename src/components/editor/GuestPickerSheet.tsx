@@ -40,21 +40,17 @@ export function GuestPickerSheet({ onClose }: { onClose: () => void }): ReactEle
   }
 
   function renderRow(favourite: Favourite): ReactElement {
-    const isOnReceipt = includesPerson(participants, toPerson(favourite));
+    if (includesPerson(participants, toPerson(favourite))) {
+      const badge = <Badge tone="success" icon="checkmark" label={t('guests.alreadyAdded')} />;
+      return <FavouriteRow favourite={favourite} trailing={badge} />;
+    }
     const isSelected = selection.some(({ id }) => id === favourite.id);
     return (
       <FavouriteRow
         favourite={favourite}
         role="checkbox"
-        aria-checked={isOnReceipt || isSelected}
-        disabled={isOnReceipt}
-        trailing={
-          isOnReceipt ? (
-            <Badge tone="success" icon="checkmark" label={t('guests.alreadyAdded')} />
-          ) : (
-            <CheckMark isChecked={isSelected} />
-          )
-        }
+        aria-checked={isSelected}
+        trailing={<CheckMark isChecked={isSelected} />}
         onPress={() => setSelection((current) => xorBy(current, [favourite], 'id'))}
       />
     );

@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { ChipRow } from '@/components/ui/ChipRow';
+import type { IconName } from '@/components/ui/Icon';
 import { type SuggestionProps, useSuggestions } from '@/hooks/useSuggestions';
-import type { Suggestion } from '@/interfaces/models';
+import type { Suggestion, SuggestionKind } from '@/interfaces/models';
 import { buildSuggestionKey } from '@/services/suggestions';
 
 const MAX_LABEL_LENGTH = 48;
@@ -18,26 +19,29 @@ function buildChipLabel({ label, detail }: Suggestion, suggestions: Suggestion[]
   });
 }
 
+function getChipIcon(kind: SuggestionKind, { favouriteId }: Suggestion): IconName {
+  if (kind === 'person') return 'add';
+  if (kind === 'company') return 'business-outline';
+  return favouriteId ? 'star' : 'time-outline';
+}
+
 export function SuggestionChips(props: SuggestionProps): ReactElement | null {
   const { suggestions, selectSuggestion } = useSuggestions(props);
   if (suggestions.length === 0) return null;
 
   return (
     <ChipRow>
-      {suggestions.map((suggestion) => {
-        const originIcon = suggestion.favouriteId ? 'star' : 'time-outline';
-        return (
-          <Button
-            key={buildSuggestionKey(suggestion)}
-            variant="muted"
-            isSmall
-            icon={props.request.kind === 'person' ? 'add' : originIcon}
-            iconColor="mutedText"
-            label={buildChipLabel(suggestion, suggestions)}
-            onPress={() => selectSuggestion(suggestion)}
-          />
-        );
-      })}
+      {suggestions.map((suggestion) => (
+        <Button
+          key={buildSuggestionKey(suggestion)}
+          variant="muted"
+          isSmall
+          icon={getChipIcon(props.request.kind, suggestion)}
+          iconColor="mutedText"
+          label={buildChipLabel(suggestion, suggestions)}
+          onPress={() => selectSuggestion(suggestion)}
+        />
+      ))}
     </ChipRow>
   );
 }

@@ -106,7 +106,6 @@ export function SignaturePad({
 const styles = StyleSheet.create({
   pad: {
     flex: 1,
-    maxHeight: 440,
     borderRadius: radii.card,
     backgroundColor: colors.surface,
     overflow: 'hidden',

@@ -39,7 +39,7 @@ export function SigningArea({ signerName, signing, children }: SigningAreaProps)
       </View>
       <BottomBar>
         {failure && <Notice tone="danger" message={t(`signature.${failure}`)} />}
-        <View style={layout.buttonRow}>
+        <View style={[layout.buttonRow, styles.buttons]}>
           {!isSigning && (
             <Button
               variant="secondary"
@@ -64,4 +64,5 @@ export function SigningArea({ signerName, signing, children }: SigningAreaProps)
 const styles = StyleSheet.create({
   // The margin keeps the pad clear of Android's edge back gesture, which apps cannot turn off.
   page: { flex: 1, gap: spacing.md, paddingHorizontal: spacing.xxl, paddingVertical: spacing.lg },
+  buttons: { paddingHorizontal: spacing.sm },
 });

@@ -15,7 +15,7 @@ import { Touchable } from './Touchable';
 
 export interface ListRowProps extends AccessibilityProps {
   leading: ReactNode;
-  /** A caption above the title. */
+  /** A label above the title, which is then a value and takes one line. */
   overline?: string;
   title: string;
   isTitleMuted?: boolean;
@@ -54,7 +54,7 @@ export function ListRow({
         <AppText
           variant={isTitleMuted ? 'body' : 'bodyStrong'}
           color={isTitleMuted ? 'mutedText' : 'text'}
-          numberOfLines={3}
+          numberOfLines={overline ? 1 : 3}
         >
           {title}
         </AppText>

@@ -27,7 +27,11 @@ export function Notice({ tone, message, action }: NoticeProps): ReactElement {
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
-      style={[styles.notice, { backgroundColor: colors[background] }]}
+      style={[
+        styles.notice,
+        tone === 'danger' && styles.alert,
+        { backgroundColor: colors[background] },
+      ]}
     >
       <Icon name={ICONS[tone]} color={foreground} />
       <View style={layout.fill}>
@@ -42,5 +46,6 @@ export function Notice({ tone, message, action }: NoticeProps): ReactElement {
 
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: spacing.sm, padding: spacing.md, borderRadius: radii.input },
+  alert: { borderWidth: 1, borderColor: colors.danger },
   action: { marginTop: -spacing.xs, marginBottom: -spacing.md },
 });

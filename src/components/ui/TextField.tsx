@@ -60,7 +60,7 @@ export function TextField<Values extends FieldValues>({
     onFocusChange?.(hasFocus);
     if (hasFocus) useFocusStore.setState({ lastFocusedName: name });
     // A field that is merely empty gets its message on submit.
-    else if (form.getValues(name)) void form.trigger(name);
+    else if (form.getValues(name) && !invalid) void form.trigger(name);
   }
 
   return (
@@ -87,6 +87,8 @@ export function TextField<Values extends FieldValues>({
           onFocus={() => changeFocus(true)}
           onBlur={() => changeFocus(false)}
           submitBehavior={inputProps.returnKeyType === 'next' ? 'submit' : 'blurAndSubmit'}
+          // The older equivalent of submitBehavior, for renderers that do not know that prop.
+          blurOnSubmit
           placeholderTextColor={colors.mutedText}
           cursorColor={colors.focusBorder}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
