@@ -1,0 +1,29 @@
+import { assert, property, string } from 'fast-check';
+
+import { buildPdfFileName } from '@/pdf/buildPdfFileName';
+
+function buildName(placeName, revisionNumber = 1) {
+  return buildPdfFileName({ mealDate: '2027-01-07', placeName, revisionNumber });
+}
+
+test.each([
+  ['Zum Goldenen Löwen', 'zum-goldenen-loewen'],
+  ['A/B: Bar?', 'a-b-bar'],
+  ['Café Weiß & Söhne', 'cafe-weiss-und-soehne'],
+  ['寿司', 'beleg'],
+])('the place "%s" gets the slug "%s"', (placeName, expectedSlug) => {
+  expect(buildName(placeName)).toBe(`Bewirtung_2027-01-07_${expectedSlug}.pdf`);
+});
+
+test('a later revision gets a suffix', () => {
+  expect(buildName('Kaito', 2)).toBe('Bewirtung_2027-01-07_kaito_v2.pdf');
+});
+
+test('any place name gives a bounded ASCII file name', () => {
+  assert(
+    property(string({ unit: 'grapheme', maxLength: 200, size: 'max' }), (placeName) => {
+      expect(buildName(placeName)).toMatch(/^Bewirtung_2027-01-07_[a-z0-9-]{1,60}\.pdf$/);
+    }),
+    { seed: 1 },
+  );
+});

@@ -1,0 +1,74 @@
+import { listFailingFields, receiptSchema } from '@/schemas/receiptSchema';
+import { buildDraft } from '@/services/drafts';
+
+import { buildEntry, buildGuest, buildGuests } from '../support/builders';
+
+// 00:30 on 1 January in Berlin.
+jest.useFakeTimers({ now: new Date('2026-12-31T23:30:00Z') });
+
+function findFirstIssue(overrides) {
+  return receiptSchema.safeParse(buildEntry({ billPhotoUri: 'bill.jpg', ...overrides })).error
+    ?.issues[0];
+}
+
+test.each([
+  ["today's date shortly after midnight", { mealDate: '2027-01-01' }],
+  ['an empty tip', { tipText: '' }],
+  ['a tip equal to the total', { totalText: '20', tipText: '20,00' }],
+  ['100 guests', { guests: buildGuests(100) }],
+  ['a 200-character name', { placeName: 'x'.repeat(200) }],
+  ['a 500-character occasion', { occasion: 'x'.repeat(500) }],
+  [
+    'one name at two companies',
+    { guests: ['A', 'B'].map((company) => buildGuest('Thomas Müller', company)) },
+  ],
+])('the check accepts %s', (_description, overrides) => {
+  expect(findFirstIssue(overrides)).toBeUndefined();
+});
+
+test.each([
+  ['photoMissing', 'billPhotoUri', null],
+  ['dateMissing', 'mealDate', ''],
+  ['dateInFuture', 'mealDate', '2027-01-02'],
+  ['placeNameMissing', 'placeName', '  '],
+  ['placeAddressMissing', 'placeAddress', ''],
+  ['textTooLong', 'placeAddress', 'x'.repeat(201)],
+  ['occasionMissing', 'occasion', ''],
+  ['occasionTooShort', 'occasion', ' ab '],
+  ['occasionTooLong', 'occasion', 'x'.repeat(501)],
+  ['hostMissing', 'hostName', ''],
+  ['guestsMissing', 'guests', []],
+  ['guestInvalid', 'guests', [buildGuest(' ')]],
+  ['tooManyGuests', 'guests', buildGuests(101)],
+  ['hostIsGuest', 'guests', [buildGuest('jonas weber', 'Weber Consulting')]],
+  ['totalMissing', 'totalText', ''],
+  ['totalZero', 'totalText', '0,00'],
+  ['amountDecimals', 'totalText', '1.234'],
+  ['amountInvalid', 'tipText', '-5'],
+  ['tipTooHigh', 'tipText', '186,41'],
+])('the check reports %s at %s', (expectedMessage, field, value) => {
+  expect(findFirstIssue({ [field]: value })).toMatchObject({
+    path: [field],
+    message: expectedMessage,
+  });
+});
+
+test('a new draft fails at every required field', () => {
+  const draft = buildDraft('id', new Date().toISOString(), { hostName: '', hostCompany: '' });
+  expect(listFailingFields(draft)).toEqual([
+    'billPhotoUri',
+    'placeName',
+    'placeAddress',
+    'occasion',
+    'hostName',
+    'guests',
+    'totalText',
+  ]);
+});
+
+test('the tip is compared with the total although another field fails', () => {
+  expect(listFailingFields(buildEntry({ billPhotoUri: null, tipText: '500' }))).toEqual([
+    'billPhotoUri',
+    'tipText',
+  ]);
+});
