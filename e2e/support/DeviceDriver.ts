@@ -1,0 +1,74 @@
+import type { Page } from '@playwright/test';
+
+/** Runs in the page before the app starts. Routes the adapters through `preview.faults`. */
+function instrumentAdapters() {
+  const preview = (globalThis.preview = { faults: {} });
+
+  function addFaultHook(target, methodName) {
+    const method = target[methodName].bind(target);
+    target[methodName] = (...parameters) => {
+      const fault = preview.faults[methodName];
+      if (fault === 'reject') return Promise.reject(new Error(`${methodName}: injected fault`));
+      return fault === 'stall' ? new Promise(() => undefined) : method(...parameters);
+    };
+  }
+
+  addEventListener('previewadapters', ({ detail: adapters }) => {
+    preview.adapters = adapters;
+    const { openSqlConnection } = adapters;
+    adapters.openSqlConnection = async () => {
+      preview.sql = await openSqlConnection();
+      addFaultHook(preview.sql, 'runAsync');
+      addFaultHook(preview.sql, 'getAllAsync');
+      return preview.sql;
+    };
+    addFaultHook(adapters, 'openSqlConnection');
+    addFaultHook(adapters.imageProcessor, 'normalizePhoto');
+    addFaultHook(adapters.pdfRenderer, 'renderPdf');
+    if (adapters.dropbox) addFaultHook(adapters.dropbox, 'linkAccount');
+  });
+}
+
+/** Inspects the preview's storage and injects faults into its adapters. */
+export class DeviceDriver {
+  private constructor(readonly page: Page) {}
+
+  static async attachTo(page: Page) {
+    await page.addInitScript(instrumentAdapters);
+    return new DeviceDriver(page);
+  }
+
+  /** `fault` is "reject", "stall" or null. */
+  async setFault(methodName, fault) {
+    await this.page.evaluate((faults) => Object.assign(preview.faults, faults), {
+      [methodName]: fault,
+    });
+  }
+
+  async setStartupFault(fault) {
+    await this.page.addInitScript((value) => (preview.faults.openSqlConnection = value), fault);
+  }
+
+  querySql(statement) {
+    return this.page.evaluate((text) => preview.sql.getAllAsync(text, []), statement);
+  }
+
+  listFiles() {
+    return this.page.evaluate(async () => {
+      const requests = await (await caches.open('documents')).keys();
+      return requests.map(({ url }) => new URL(url).pathname.slice(1));
+    });
+  }
+
+  async readFile(path) {
+    const base64 = await this.page.evaluate(
+      (value) => preview.adapters.fileStore.readBase64(value),
+      path,
+    );
+    return Buffer.from(base64, 'base64');
+  }
+
+  deletePath(path) {
+    return this.page.evaluate((value) => preview.adapters.fileStore.deletePath(value), path);
+  }
+}
