@@ -25,7 +25,7 @@ function createProject(displayName, preset, options) {
 
 const platformOptions = {
   testMatch: ['<rootDir>/test/{adapters,screens}/**/*.test.{ts,tsx}'],
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: ['<rootDir>/test/support/mockNativeViews.ts'],
 };
 
 module.exports = {

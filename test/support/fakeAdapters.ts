@@ -48,10 +48,19 @@ function createFakeSystem() {
   };
 }
 
-function Viewfinder({ ref, onReady }) {
-  useImperativeHandle(ref, () => ({ takePhoto: async () => 'camera.jpg' }));
-  useEffect(() => onReady(), [onReady]);
-  return null;
+function createFakeCamera() {
+  const takePhoto = jest.fn(async () => 'camera.jpg');
+  function Viewfinder({ ref, onReady }) {
+    useImperativeHandle(ref, () => ({ takePhoto }));
+    useEffect(() => onReady(), [onReady]);
+    return null;
+  }
+  return {
+    getPermission: jest.fn(async () => 'granted'),
+    requestPermission: jest.fn(async () => 'granted'),
+    takePhoto,
+    Viewfinder,
+  };
 }
 
 /** A stored photo names its source, and a stored PDF contains its HTML. */
@@ -61,11 +70,7 @@ export async function createFakeAdapters() {
     sql: await openSqlite(),
     openSqlConnection: jest.fn(async () => adapters.sql),
     fileStore,
-    camera: {
-      getPermission: jest.fn(async () => 'granted'),
-      requestPermission: jest.fn(async () => 'granted'),
-      Viewfinder,
-    },
+    camera: createFakeCamera(),
     photoLibrary: {
       pickPhoto: jest.fn(async () => 'library.heic'),
       getPendingPhoto: jest.fn(async () => null),

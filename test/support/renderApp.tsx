@@ -1,0 +1,70 @@
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { App } from '@/App';
+
+import { addCompleteReceipt, createServices } from './services';
+
+jest.useFakeTimers();
+configure({ asyncUtilTimeout: 5_000 });
+
+export async function renderApp(services) {
+  render(<App adapters={services} />);
+  await screen.findByRole('tab', { name: 'Receipts' });
+  await advanceTime();
+}
+
+/** Stores a receipt with `addReceipt`, renders the app and opens the receipt's row. */
+export async function renderReceipt(addReceipt = addCompleteReceipt) {
+  const services = await createServices();
+  const receiptId = await addReceipt(services);
+  await renderApp(services);
+  await pressButtons(/^Trattoria/);
+  return { services, receiptId };
+}
+
+/** The default lets queries and renders finish, but stays below the autosave's delay. */
+export function advanceTime(durationMs = 100) {
+  return runStep(async () => undefined, durationMs);
+}
+
+/** Runs `step` and then advances the clock. A render can start a query, hence several rounds. */
+export async function runStep(step, durationMs = 100) {
+  await act(async () => step());
+  for (let round = 0; round < 4; round++)
+    await act(() => jest.advanceTimersByTimeAsync(durationMs / 4));
+}
+
+/** Returns the last match, which is the topmost one. */
+export function getButton(name) {
+  return screen.getAllByRole('button', { name }).at(-1);
+}
+
+export async function pressButtons(...names) {
+  for (const name of names) await runStep(() => fireEvent.press(getButton(name)));
+}
+
+export function pressButtonTwice(name) {
+  const button = getButton(name);
+  return runStep(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+}
+
+export function typeText(label, text) {
+  return runStep(() => fireEvent.changeText(screen.getByLabelText(label), text));
+}
+
+export async function drawStroke(
+  points = [
+    { x: 20, y: 20 },
+    { x: 60, y: 90 },
+    { x: 150, y: 40 },
+  ],
+) {
+  const layout = { width: 300, height: 200 };
+  fireEvent(screen.getByLabelText('Signature pad'), 'layout', { nativeEvent: { layout } });
+  await advanceTime();
+  await runStep(() => fireGestureHandler(getByGestureTestId('signature'), points));
+}
