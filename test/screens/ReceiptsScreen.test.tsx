@@ -1,0 +1,63 @@
+import { screen } from '@testing-library/react-native';
+
+import { startDispatch } from '@/services/dispatches';
+
+import {
+  getButton,
+  pressButtons,
+  pressButtonTwice,
+  renderApp,
+  runStep,
+} from '../support/renderApp';
+import {
+  addDraft,
+  addSignedReceipt,
+  changeSettings,
+  createServices,
+  readReceipts,
+} from '../support/services';
+
+let services;
+
+beforeEach(async () => {
+  services = await createServices();
+});
+
+test('"+" tapped twice creates one draft', async () => {
+  await renderApp(services);
+
+  await pressButtonTwice('New receipt');
+
+  expect(await readReceipts(services)).toHaveLength(1);
+});
+
+test('a new draft that is left untouched is discarded', async () => {
+  await renderApp(services);
+
+  await pressButtons('New receipt', 'Back');
+
+  expect(await readReceipts(services)).toEqual([]);
+});
+
+test("a draft's row says what is missing", async () => {
+  await addDraft(services, { guests: [] });
+
+  await renderApp(services);
+
+  expect(screen.getByText('Missing: bill photo, guests')).toBeVisible();
+});
+
+test('a row becomes Sent when a queued upload finishes', async () => {
+  await changeSettings(services, { dropboxLinked: true });
+  await startDispatch(services, {
+    receiptId: await addSignedReceipt(services),
+    channel: 'dropbox',
+  });
+  services.networkMonitor.setConnected(false);
+  await renderApp(services);
+  expect(getButton(/^Trattoria/)).toHaveAccessibleName(/€186.40, Signed/);
+
+  await runStep(() => services.networkMonitor.setConnected(true));
+
+  expect(getButton(/^Trattoria/)).toHaveAccessibleName(/€186.40, Sent/);
+});
