@@ -1,0 +1,87 @@
+import { XML } from 'expo/config-plugins';
+import { execSync } from 'node:child_process';
+
+// The configuration after all plugins ran. It lacks only what Gradle merges from libraries.
+const config = JSON.parse(
+  execSync('npx expo config --type introspect --json', {
+    env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' },
+  }),
+);
+const { infoPlist } = config._internal.modResults.ios;
+const { manifest } = config._internal.modResults.android.manifest;
+const [{ $: applicationAttributes }] = manifest.application;
+
+const IOS_PERMISSION_KEYS = [
+  'NSCameraUsageDescription',
+  'NSContactsUsageDescription',
+  'NSPhotoLibraryUsageDescription',
+];
+
+const TOKEN_EXCLUSION = { exclude: [{ $: { domain: 'sharedpref', path: 'SecureStore.xml' } }] };
+
+function listAndroidPermissions({ isRemoved }) {
+  return manifest['uses-permission']
+    .filter(({ $ }) => ($['tools:node'] === 'remove') === isRemoved)
+    .map(({ $ }) => $['android:name'].replace('android.permission.', ''))
+    .sort();
+}
+
+function readBackupRules(attributeName) {
+  const resourceName = applicationAttributes[attributeName].replace('@xml/', '');
+  return XML.readXMLAsync({ path: `plugins/${resourceName}.xml` });
+}
+
+test('Android requests only the permissions that the app uses', () => {
+  expect(listAndroidPermissions({ isRemoved: false })).toEqual([
+    'CAMERA',
+    'INTERNET',
+    'READ_CONTACTS',
+    'VIBRATE',
+  ]);
+});
+
+test.each(['RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW', 'USE_BIOMETRIC', 'WRITE_CONTACTS'])(
+  'Android removes %s if a library adds it',
+  (permission) => {
+    expect(listAndroidPermissions({ isRemoved: true })).toContain(permission);
+  },
+);
+
+test('Android backups are allowed', () => {
+  expect(applicationAttributes['android:allowBackup']).toBe('true');
+});
+
+test('backups up to Android 11 exclude only the token', async () => {
+  expect(await readBackupRules('android:fullBackupContent')).toEqual({
+    'full-backup-content': TOKEN_EXCLUSION,
+  });
+});
+
+test('backups and device transfers from Android 12 exclude only the token', async () => {
+  expect(await readBackupRules('android:dataExtractionRules')).toEqual({
+    'data-extraction-rules': {
+      'cloud-backup': [TOKEN_EXCLUSION],
+      'device-transfer': [TOKEN_EXCLUSION],
+    },
+  });
+});
+
+test('iOS declares only the permissions that the app uses', () => {
+  const keys = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'));
+
+  // expo-dev-client adds the local network key and strips it from release builds.
+  expect(keys.sort()).toEqual([...IOS_PERMISSION_KEYS, 'NSLocalNetworkUsageDescription'].sort());
+});
+
+test.each(['de', 'en'])('every iOS permission has a text in %p', (language) => {
+  expect(Object.keys(config.locales[language].ios).sort()).toEqual(IOS_PERMISSION_KEYS);
+});
+
+test('both platforms register the scheme of the Dropbox redirect', () => {
+  expect(infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes).toContain('tischbeleg');
+  expect(JSON.stringify(manifest.application)).toContain('"android:scheme":"tischbeleg"');
+});
+
+test('an iPad supports all orientations', () => {
+  expect(infoPlist['UISupportedInterfaceOrientations~ipad']).toHaveLength(4);
+});
