@@ -19,12 +19,8 @@ export function LeaveHandler({ autosaver, hasSaveFailed }: Autosave): ReactEleme
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   async function saveAndCleanUp(services: ServiceContext): Promise<void> {
-    const values = form.getValues();
     if (await autosaver.flushChanges()) {
-      await Promise.all([
-        saveReusableValues(services, values, values.favouriteToggles),
-        discardUntouchedDraft(services, values.id),
-      ]);
+      await discardUntouchedDraft(services, form.getValues('id'));
     } else if (!hasSaveFailed) {
       offerRetry();
     }
@@ -41,14 +37,20 @@ export function LeaveHandler({ autosaver, hasSaveFailed }: Autosave): ReactEleme
 
   const { mutate: finishEditing } = useAction(saveAndCleanUp);
 
+  // It does not wait for the receipt's save, so that the next new draft already gets the host.
+  const { mutate: saveForReuse } = useAction((services) =>
+    saveReusableValues(services, form.getValues(), form.getValues('favouriteToggles')),
+  );
+
   useEffect(
     () =>
       navigation.addListener('beforeRemove', () => {
         // A pending Undo would act on a form that no longer exists.
         hideToast();
+        saveForReuse();
         finishEditing();
       }),
-    [navigation, finishEditing],
+    [navigation, saveForReuse, finishEditing],
   );
 
   usePreventRemove(hasSaveFailed, async ({ data }) => {
