@@ -3,6 +3,8 @@ import { expect, type Page } from '@playwright/test';
 import { de } from '@/i18n/de';
 import { en } from '@/i18n/en';
 
+const STABLE_DURATION_MS = 500;
+
 /** Operates the preview as a user would. */
 export class AppDriver {
   strings = en;
@@ -42,6 +44,19 @@ export class AppDriver {
     return this.page.getByText(text, { exact: true }).filter({ visible: true });
   }
 
+  getAlerts() {
+    return this.page.getByRole('alert');
+  }
+
+  getReceiptRows() {
+    return this.getButton(/\d{4}, .*(Draft|Complete|Signed|Sent), /);
+  }
+
+  /** Each guest in the editor has one. */
+  getRemoveButtons() {
+    return this.getButton(/^Remove /);
+  }
+
   getHistoryRows() {
     return this.page.getByRole('listitem');
   }
@@ -72,6 +87,11 @@ export class AppDriver {
     await this.openApp({ seed: 'sample', ...options });
     await this.pressButtons(/^Zum Goldenen Hirschen/, this.strings.editor.checkAndSign);
     await this.getControl('img', this.strings.signature.pad).waitFor();
+  }
+
+  async openFavourites(kind) {
+    await this.getTab(this.strings.favourites.title).click();
+    await this.getTab(this.strings.favourites[kind].segment).click();
   }
 
   async takePhoto() {
@@ -127,6 +147,21 @@ export class AppDriver {
     await this.drawSignature();
     await this.pressButtons(this.strings.signature.confirm);
     await this.waitForPdf();
+  }
+
+  /** Resolves when the page has not changed for `STABLE_DURATION_MS`. */
+  async waitForStableScreen() {
+    await this.page.evaluate(
+      (durationMs) =>
+        new Promise((resolve) => {
+          let timer = setTimeout(resolve, durationMs);
+          new MutationObserver(() => {
+            clearTimeout(timer);
+            timer = setTimeout(resolve, durationMs);
+          }).observe(document.body, { childList: true, subtree: true });
+        }),
+      STABLE_DURATION_MS,
+    );
   }
 
   async waitForPdf() {

@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { readPdf } from './readPdf';
+
 /** Runs in the page before the app starts. Routes the adapters through `preview.faults`. */
 function instrumentAdapters() {
   const preview = (globalThis.preview = { faults: {} });
@@ -49,8 +51,11 @@ export class DeviceDriver {
     await this.page.addInitScript((value) => (preview.faults.openSqlConnection = value), fault);
   }
 
-  querySql(statement) {
-    return this.page.evaluate((text) => preview.sql.getAllAsync(text, []), statement);
+  querySql(statement, parameters = []) {
+    return this.page.evaluate(
+      (query) => preview.sql.getAllAsync(...query),
+      [statement, parameters],
+    );
   }
 
   listFiles() {
@@ -66,6 +71,16 @@ export class DeviceDriver {
       path,
     );
     return Buffer.from(base64, 'base64');
+  }
+
+  /** Returns the row of the receipt that was changed last. */
+  async readLatestReceipt() {
+    const [receipt] = await this.querySql('SELECT * FROM receipts ORDER BY updatedAt DESC LIMIT 1');
+    return receipt;
+  }
+
+  async readLatestPdf() {
+    return readPdf(await this.readFile((await this.readLatestReceipt()).pdfUri));
   }
 
   deletePath(path) {

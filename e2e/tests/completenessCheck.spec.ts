@@ -1,0 +1,83 @@
+import { expect, test } from '../support/fixtures';
+
+test('without guest and photo, both are marked and the status stays draft', async ({ app }) => {
+  await app.openNewReceipt({ seed: 'sample' });
+  await app.pressButtons('Trattoria da Lucia', 'Jahresplanung Einkauf');
+  await app.getField('Bill total').fill('84,50');
+
+  await app.pressButtons('Check & sign');
+
+  await expect(app.getAlerts()).toHaveText([/Add a photo of the bill/, /Add at least one guest/]);
+  await app.pressButtons('Back');
+  await expect(app.getButton(/^Trattoria.*Draft/)).toBeVisible();
+});
+
+test('the first failing field is scrolled into view and focused', async ({ app }) => {
+  await app.openNewReceipt();
+  await app.takePhoto();
+  await app.getField('Tip').fill('5');
+
+  await app.pressButtons('Check & sign');
+
+  await expect(app.getField('Place name')).toBeFocused();
+  await expect(app.getField('Place name')).toBeInViewport();
+});
+
+test('a message disappears when its field is corrected', async ({ app }) => {
+  await app.openNewReceipt();
+  await app.pressButtons('Check & sign');
+  await expect(app.getAlerts()).toHaveCount(7);
+
+  await app.takePhoto();
+  await app.fillFirstReceipt();
+
+  await expect(app.getAlerts()).toHaveCount(0);
+});
+
+test('Confirm is disabled while the signature pad is empty', async ({ app }) => {
+  await app.openSignature();
+
+  await expect(app.getButton('Confirm')).toBeDisabled();
+});
+
+test('the sum follows the amounts as they are typed', async ({ app }) => {
+  await app.openNewReceipt();
+
+  await app.getField('Bill total').fill('1.234,56 €');
+  await app.getField('Tip').fill('20,-');
+
+  await expect(app.getText('€1,254.56')).toBeVisible();
+});
+
+test('an invalid amount gets its message when the field is left', async ({ app }) => {
+  await app.openNewReceipt();
+  await app.getField('Bill total').fill('100000');
+
+  await app.getField('Bill total').press('Enter');
+
+  await expect(app.getAlerts()).toContainText('The maximum is €99,999.99.');
+});
+
+test('an ambiguous amount survives a restart as typed and fails the check', async ({ app }) => {
+  await app.openApp({ seed: 'sample' });
+  await app.pressButtons(/^Zum Goldenen Hirschen/);
+  await app.getField('Bill total').fill('1.234');
+  await app.pressButtons('Back');
+  await expect(app.getText('Missing: amount')).toBeVisible();
+
+  await app.openApp();
+  await app.pressButtons(/^Zum Goldenen Hirschen/, 'Check & sign');
+
+  await expect(app.getField('Bill total')).toHaveValue('1.234');
+  await expect(app.getAlerts()).toContainText('Use at most two decimals');
+});
+
+test('text over its limit is refused and not truncated', async ({ app }) => {
+  await app.openNewReceipt();
+  await app.getField('Occasion').fill('x'.repeat(501));
+
+  await app.getField('Occasion').blur();
+
+  await expect(app.getAlerts()).toContainText('Use at most 500 characters.');
+  await expect(app.getField('Occasion')).toHaveValue('x'.repeat(501));
+});

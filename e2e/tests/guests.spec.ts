@@ -1,0 +1,133 @@
+import { expect, test } from '../support/fixtures';
+
+test.describe('from contacts', () => {
+  test('a contact becomes a guest with name, company and source', async ({ app }) => {
+    await app.openNewReceipt();
+
+    await app.pressButtons('From contacts', 'Dr. Anna Müller');
+
+    await expect(app.getButton('Dr. Anna Müller, Nordwerk GmbH, Contact')).toBeVisible();
+  });
+
+  test('a denied permission is explained and opens manual entry', async ({ app }) => {
+    await app.openNewReceipt({ contacts: 'denied' });
+
+    await app.pressButtons('From contacts');
+
+    await expect(app.getText(/no access to your contacts/)).toBeVisible();
+    await expect(app.getField('Name')).toBeFocused();
+  });
+
+  test('a contact without a personal name prefills the company', async ({ app }) => {
+    await app.openNewReceipt();
+
+    await app.pressButtons('From contacts', 'Helio Logistik AG');
+
+    await expect(app.getField('Company')).toHaveValue('Helio Logistik AG');
+  });
+});
+
+test.describe('from favourites', () => {
+  test.beforeEach(({ app }) => app.openNewReceipt({ seed: 'sample' }));
+
+  test('the selection outlasts a search', async ({ app, page }) => {
+    await app.pressButtons('From favourites');
+    await app.getControl('checkbox', /^Claire/).click();
+    await page.getByRole('searchbox').fill('yilmaz');
+    await expect(page.getByRole('checkbox')).toHaveCount(1);
+    await app.getControl('checkbox', /^Emre/).click();
+
+    await app.pressButtons('Add 2 guests');
+
+    await expect(app.getButton(/^Remove (Claire|Emre)/)).toHaveCount(2);
+  });
+
+  test('a guest from contacts cannot be selected again', async ({ app, page }) => {
+    await app.pressButtons('From contacts');
+    await page.getByRole('dialog').getByText('Dr. Anna Müller').click();
+
+    await app.pressButtons('From favourites');
+
+    await expect(app.getText('Added')).toBeVisible();
+    await expect(app.getControl('checkbox', /Anna/)).toBeHidden();
+  });
+
+  test('a chip adds its guest and is no longer offered', async ({ app }) => {
+    await app.pressButtons('Emre Yılmaz');
+
+    await expect(app.getButton('Emre Yılmaz, Nordwerk GmbH')).toBeVisible();
+    await expect(app.getButton('Emre Yılmaz')).toBeHidden();
+  });
+
+  test('a match for the typed name fills the company', async ({ app }) => {
+    await app.pressButtons('Add manually');
+    await app.getField('Name').pressSequentially('kraemer');
+
+    await app.pressButtons(/^Tobias Krämer/);
+
+    await expect(app.getField('Company')).toHaveValue('Krämer & Söhne KG');
+  });
+});
+
+test.describe('manual entry', () => {
+  test.beforeEach(({ app }) => app.openNewReceipt());
+
+  test('"Next guest" keeps the company and returns to the name', async ({ app, page }) => {
+    await app.pressButtons('Add manually');
+    await app.getField('Name').fill('Ayşe Yıldız');
+    await app.getField('Company').fill('Helio AG');
+
+    await app.pressButtons('Next guest');
+    await expect(app.getField('Name')).toBeEmpty();
+    await page.keyboard.type('Łukasz Wójcik');
+    await app.pressButtons('Done');
+
+    await expect(app.getButton(/, Helio AG$/)).toHaveText([/Ayşe Yıldız/, /Łukasz Wójcik/]);
+  });
+
+  test('the same person is refused with a message', async ({ app }) => {
+    await app.addGuest('Thomas Müller', 'Helio AG');
+
+    await app.addGuest(' thomas müller', 'HELIO AG');
+
+    await expect(app.getAlerts()).toContainText('This person is already on the receipt.');
+  });
+
+  test('the host is refused as a guest', async ({ app }) => {
+    await app.getField('Host name').fill('Jonas Weber');
+
+    await app.addGuest('Jonas Weber');
+
+    await expect(app.getAlerts()).toContainText('This person is already on the receipt.');
+  });
+
+  test('one name with two companies gives two guests', async ({ app }) => {
+    await app.addGuest('Thomas Müller', 'Helio AG');
+    await app.addGuest('Thomas Müller', 'Nordwerk GmbH');
+
+    await expect(app.getRemoveButtons()).toHaveCount(2);
+  });
+
+  test('an edited guest can be saved as a favourite', async ({ app }) => {
+    await app.addGuest('Lena Hoffmann');
+    await app.pressButtons('Lena Hoffmann');
+    await app.getField('Company').fill('Helio AG');
+    await app.getControl('switch', 'Save as favourite').click();
+
+    await app.pressButtons('Done', 'Back');
+
+    await app.openFavourites('person');
+    await expect(app.getButton('Lena Hoffmann, Helio AG')).toBeVisible();
+  });
+
+  test('Undo restores a removed guest at its index', async ({ app }) => {
+    await app.addGuest('Lena Hoffmann', 'Helio AG');
+    await app.addGuest('Mia Schneider', 'Helio AG');
+    await app.pressButtons('Remove Lena Hoffmann');
+    await expect(app.getRemoveButtons()).toHaveCount(1);
+
+    await app.pressButtons('Undo');
+
+    await expect(app.getButton(/, Helio AG$/)).toHaveText([/Lena/, /Mia/]);
+  });
+});
