@@ -154,11 +154,13 @@ export class AppDriver {
     await this.page.evaluate(
       (durationMs) =>
         new Promise((resolve) => {
-          let timer = setTimeout(resolve, durationMs);
-          new MutationObserver(() => {
+          const stopWaiting = () => resolve(observer.disconnect());
+          let timer = setTimeout(stopWaiting, durationMs);
+          const observer = new MutationObserver(() => {
             clearTimeout(timer);
-            timer = setTimeout(resolve, durationMs);
-          }).observe(document.body, { childList: true, subtree: true });
+            timer = setTimeout(stopWaiting, durationMs);
+          });
+          observer.observe(document.body, { childList: true, subtree: true });
         }),
       STABLE_DURATION_MS,
     );

@@ -16,7 +16,11 @@ import { useServices } from '@/providers/ServicesProvider';
 import { flattenPages, type PagedQuery } from './pagedQuery';
 import { useAction } from './useAction';
 
-export function useFavouriteList(kind: FavouriteKind, query: string): PagedQuery<Favourite> {
+export function useFavouriteList(
+  kind: FavouriteKind,
+  query: string,
+  isEnabled = true,
+): PagedQuery<Favourite> {
   const { database } = useServices();
   return useInfiniteQuery({
     queryKey: ['favourites', kind, query],
@@ -24,6 +28,7 @@ export function useFavouriteList(kind: FavouriteKind, query: string): PagedQuery
     initialPageParam: 0,
     getNextPageParam: (page, pages) => (page.length === FAVOURITE_PAGE_SIZE ? pages.length : null),
     select: flattenPages,
+    enabled: isEnabled,
     placeholderData: keepPreviousData,
   });
 }

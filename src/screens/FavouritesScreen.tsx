@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FavouriteCell } from '@/components/favourites/FavouriteCell';
@@ -21,10 +22,25 @@ export function FavouritesScreen(): ReactElement {
   // null until the user searches in this segment.
   const [query, setQuery] = useState<string | null>(null);
   const [sheet, setSheet] = useState<{ favourite?: Favourite } | null>(null);
-  const favouriteList = useFavouriteList(kind, query ?? '');
+  const favouriteList = useFavouriteList(kind, query ?? '', useIsFocused());
   const deleteFavourite = useDeleteFavourite();
   const hasSearch = query !== null || (favouriteList.data?.length ?? 0) >= MIN_ROW_COUNT_FOR_SEARCH;
   const addAction = { label: t(`favourites.${kind}.add`), onPress: () => setSheet({}) };
+
+  const editFavourite = useCallback((favourite: Favourite) => setSheet({ favourite }), []);
+
+  const renderCell = useCallback(
+    (favourite: Favourite, previousFavourite?: Favourite, nextFavourite?: Favourite) => (
+      <FavouriteCell
+        favourite={favourite}
+        isFirst={!previousFavourite}
+        isLast={!nextFavourite}
+        onEdit={editFavourite}
+        onDelete={deleteFavourite}
+      />
+    ),
+    [deleteFavourite, editFavourite],
+  );
 
   function selectKind(selectedKind: FavouriteKind): void {
     setKind(selectedKind);
@@ -61,15 +77,7 @@ export function FavouritesScreen(): ReactElement {
             <Button icon="add" {...addAction} />
           </FavouritesEmptyState>
         }
-        renderItem={(favourite, previousFavourite, nextFavourite) => (
-          <FavouriteCell
-            favourite={favourite}
-            isFirst={!previousFavourite}
-            isLast={!nextFavourite}
-            onEdit={() => setSheet({ favourite })}
-            onDelete={() => deleteFavourite(favourite)}
-          />
-        )}
+        renderItem={renderCell}
       />
       {sheet && (
         <FavouriteSheet

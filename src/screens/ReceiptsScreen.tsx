@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NoReceipts } from '@/components/receipts/NoReceipts';
-import { ReceiptCell } from '@/components/receipts/ReceiptCell';
+import { renderReceiptCell } from '@/components/receipts/ReceiptCell';
 import { StatusFilter } from '@/components/receipts/StatusFilter';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -52,13 +52,7 @@ export function ReceiptsScreen(): ReactElement {
         filterKey={`${status} ${query}`}
         emptyState={hasNoReceipts ? <NoReceipts /> : noMatch}
         contentStyle={layout.tabContent}
-        renderItem={(receipt, previousReceipt, nextReceipt) => (
-          <ReceiptCell
-            receipt={receipt}
-            previousReceipt={previousReceipt}
-            nextReceipt={nextReceipt}
-          />
-        )}
+        renderItem={renderReceiptCell}
       />
     </>
   );

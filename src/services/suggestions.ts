@@ -29,30 +29,24 @@ export function buildSuggestionKey({ label, detail }: Suggestion): string {
 }
 
 /** Ranks word-prefix matches before substring matches, and favourites before history in each. */
-export function findSuggestions(
+export async function findSuggestions(
   { database }: ServiceContext,
   { kind, query, receiptId, excludedKeys = [] }: SuggestionRequest,
 ): Promise<Suggestion[]> {
   // The history returns one person once per source, and excluded entries use up rows too.
   const limit = (MAX_SUGGESTION_COUNT + excludedKeys.length) * GUEST_SOURCES.length;
 
-  return database.read(async (sql) => {
-    const searches = [
-      () => searchFavourites(sql, { kind, query, limit, mode: 'wordPrefix' }),
-      () => searchHistory(sql, { kind, query, limit, mode: 'wordPrefix' }, receiptId),
-      () => searchFavourites(sql, { kind, query, limit, mode: 'substring' }),
-      () => searchHistory(sql, { kind, query, limit, mode: 'substring' }, receiptId),
-    ];
-    let suggestions: Suggestion[] = [];
-    for (const runSearch of searches) {
-      const matches = (await runSearch()).filter(
-        (match) => !excludedKeys.includes(buildSuggestionKey(match)),
-      );
-      suggestions = uniqBy([...suggestions, ...matches], buildSuggestionKey);
-      if (suggestions.length >= MAX_SUGGESTION_COUNT) break;
-    }
-    return suggestions.slice(0, MAX_SUGGESTION_COUNT);
-  });
+  const rankedMatches = await database.read((sql) =>
+    Promise.all([
+      searchFavourites(sql, { kind, query, limit, mode: 'wordPrefix' }),
+      searchHistory(sql, { kind, query, limit, mode: 'wordPrefix' }, receiptId),
+      searchFavourites(sql, { kind, query, limit, mode: 'substring' }),
+      searchHistory(sql, { kind, query, limit, mode: 'substring' }, receiptId),
+    ]),
+  );
+  return uniqBy(rankedMatches.flat(), buildSuggestionKey)
+    .filter((match) => !excludedKeys.includes(buildSuggestionKey(match)))
+    .slice(0, MAX_SUGGESTION_COUNT);
 }
 
 /** Resolves to the receipt whose guests the "Same guests" row offers. */

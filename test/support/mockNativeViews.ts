@@ -11,5 +11,6 @@ jest.mock(
 
 // FlashList renders only the rows that it has measured, and Jest does no layout.
 jest.mock('@shopify/flash-list', () => ({
+  ...jest.requireActual('@shopify/flash-list'),
   FlashList: jest.requireActual('react-native').FlatList,
 }));

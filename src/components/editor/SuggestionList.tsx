@@ -5,7 +5,6 @@ import { Divider } from '@/components/ui/Divider';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { type SuggestionProps, useSuggestions } from '@/hooks/useSuggestions';
-import { buildSuggestionKey } from '@/services/suggestions';
 import { spacing } from '@/styles/theme';
 
 export function SuggestionList(props: SuggestionProps): ReactElement | null {
@@ -15,7 +14,8 @@ export function SuggestionList(props: SuggestionProps): ReactElement | null {
   return (
     <View style={styles.list}>
       {suggestions.map((suggestion, index) => (
-        <Fragment key={buildSuggestionKey(suggestion)}>
+        // Keyed by index, so that a keystroke updates the rows instead of mounting new ones.
+        <Fragment key={index}>
           {index > 0 && <Divider />}
           <ListRow
             leading={

@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { CardCell } from '@/components/ui/CardCell';
+import { CardCell, type CellPosition } from '@/components/ui/CardCell';
 import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
 import type { Favourite } from '@/interfaces/models';
 import { layout } from '@/styles/layout';
@@ -11,15 +11,13 @@ import { spacing } from '@/styles/theme';
 
 import { FavouriteRow } from './FavouriteRow';
 
-interface FavouriteCellProps {
+interface FavouriteCellProps extends CellPosition {
   favourite: Favourite;
-  isFirst: boolean;
-  isLast: boolean;
-  onEdit: () => void;
-  onDelete: () => void;
+  onEdit: (favourite: Favourite) => void;
+  onDelete: (favourite: Favourite) => void;
 }
 
-export function FavouriteCell({
+export const FavouriteCell = memo(function FavouriteCell({
   favourite,
   isFirst,
   isLast,
@@ -31,11 +29,10 @@ export function FavouriteCell({
   return (
     <View style={[layout.page, isFirst && styles.firstCell]}>
       <CardCell isFirst={isFirst} isLast={isLast}>
-        {/* The key resets the swipe when the list recycles this cell. */}
         <SwipeToDelete
-          key={id}
+          itemId={id}
           deleteLabel={t('favourites.deleteLabel', { label })}
-          onDelete={onDelete}
+          onDelete={() => onDelete(favourite)}
         >
           {(isSwiped) => (
             <FavouriteRow
@@ -45,7 +42,7 @@ export function FavouriteCell({
                   {useCount > 0 ? t('favourites.used', { useCount }) : t('favourites.unused')}
                 </AppText>
               }
-              onPress={() => !isSwiped && onEdit()}
+              onPress={() => !isSwiped && onEdit(favourite)}
               style={styles.row}
             />
           )}
@@ -53,7 +50,7 @@ export function FavouriteCell({
       </CardCell>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   firstCell: { paddingTop: spacing.lg },

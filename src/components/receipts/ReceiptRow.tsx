@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -24,11 +24,7 @@ function describeReceipt(t: TFunction, receipt: ReceiptSummary): string {
   return describeMissingFields(t, failingFields.length > 0 ? failingFields : ['signature']);
 }
 
-export const ReceiptRow = memo(function ReceiptRow({
-  receipt,
-}: {
-  receipt: ReceiptSummary;
-}): ReactElement {
+export function ReceiptRow({ receipt }: { receipt: ReceiptSummary }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isNarrow } = useBreakpoints();
@@ -89,7 +85,7 @@ export const ReceiptRow = memo(function ReceiptRow({
       </View>
     </Touchable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: {

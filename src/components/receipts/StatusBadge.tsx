@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, type BadgeAppearance } from '@/components/ui/Badge';
@@ -11,7 +11,11 @@ const APPEARANCES: Record<ReceiptStatus, BadgeAppearance> = {
   sent: { tone: 'success', icon: 'paper-plane' },
 };
 
-export function StatusBadge({ status }: { status: ReceiptStatus }): ReactElement {
+export const StatusBadge = memo(function StatusBadge({
+  status,
+}: {
+  status: ReceiptStatus;
+}): ReactElement {
   const { t } = useTranslation();
   return <Badge label={t(`status.${status}`)} {...APPEARANCES[status]} />;
-}
+});

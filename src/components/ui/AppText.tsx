@@ -1,5 +1,6 @@
+import mapValues from 'lodash/mapValues';
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import {
   type ColorName,
@@ -28,13 +29,15 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={isCompact ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
-      style={[
-        typography[variant],
-        { color: colors[color] },
-        isCentered && { textAlign: 'center' },
-        style,
-      ]}
+      style={[variantStyles[variant], colorStyles[color], isCentered && styles.centered, style]}
       {...textProps}
     />
   );
 }
+
+const variantStyles = StyleSheet.create(typography);
+const colorStyles = StyleSheet.create(mapValues(colors, (color) => ({ color })));
+
+const styles = StyleSheet.create({
+  centered: { textAlign: 'center' },
+});

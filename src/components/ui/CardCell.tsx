@@ -5,9 +5,12 @@ import { colors, radii } from '@/styles/theme';
 
 import { Divider } from './Divider';
 
-interface CardCellProps {
+export interface CellPosition {
   isFirst: boolean;
   isLast: boolean;
+}
+
+interface CardCellProps extends CellPosition {
   children: ReactNode;
 }
 

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { type ColorName, colors } from '@/styles/theme';
 
@@ -11,6 +11,10 @@ interface IconProps {
   color?: ColorName;
 }
 
-export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  color = 'text',
+}: IconProps): ReactElement {
   return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
-}
+});

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
-export function Logo({ size }: { size: number }): ReactElement {
+export const Logo = memo(function Logo({ size }: { size: number }): ReactElement {
   return (
     <Image
       source={require('../../../assets/logo.svg')}
@@ -10,4 +10,4 @@ export function Logo({ size }: { size: number }): ReactElement {
       style={{ width: size, height: size }}
     />
   );
-}
+});

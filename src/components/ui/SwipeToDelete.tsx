@@ -1,7 +1,8 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { useRecyclingState } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { colors } from '@/styles/theme';
 
@@ -10,6 +11,8 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 interface SwipeToDeleteProps {
+  /** The row closes when a list recycles it for another item. */
+  itemId: string;
   deleteLabel: string;
   onDelete: () => void;
   /** `isOpen` is true from the start of the swipe, so that the row can ignore its press. */
@@ -17,14 +20,20 @@ interface SwipeToDeleteProps {
 }
 
 export function SwipeToDelete({
+  itemId,
   deleteLabel,
   onDelete,
   children,
 }: SwipeToDeleteProps): ReactElement {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isOpen, setIsOpen] = useRecyclingState(false, [itemId]);
+
+  useLayoutEffect(() => swipeableRef.current?.reset(), [itemId]);
+
   return (
     <Swipeable
+      ref={swipeableRef}
       overshootRight={false}
       childrenContainerStyle={styles.row}
       onSwipeableOpenStartDrag={() => setIsOpen(true)}
