@@ -5,7 +5,7 @@ import { getChromiumLaunchOptions } from './dev/server/chromium';
 /** Set PREVIEW_URL to test against a preview that is already running. */
 const PREVIEW_URL = process.env.PREVIEW_URL;
 
-export function createConfig(port: number, previewFlags = '') {
+export function createConfig({ port, isProduction }: { port: number; isProduction: boolean }) {
   const baseURL = PREVIEW_URL ?? `http://localhost:${port}`;
   return defineConfig({
     forbidOnly: Boolean(process.env.CI),
@@ -23,9 +23,9 @@ export function createConfig(port: number, previewFlags = '') {
       actionTimeout: 30_000,
     },
     webServer: {
-      command: `npm run dev -- --port ${port} ${previewFlags}`,
+      command: `npm run dev -- --port ${port} ${isProduction ? '--no-dev --minify' : ''}`,
       // Requesting the bundle makes Metro build it before the first test starts.
-      url: `${baseURL}/dev/index.tsx.bundle?platform=web&lazy=true&transform.engine=hermes&transform.routerRoot=app&unstable_transformProfile=hermes-stable`,
+      url: `${baseURL}/dev/index.tsx.bundle?platform=web&dev=${!isProduction}&minify=${isProduction}&hot=false&lazy=true&transform.engine=hermes&transform.routerRoot=app&unstable_transformProfile=hermes-stable`,
       reuseExistingServer: Boolean(PREVIEW_URL),
       timeout: 300_000,
       env: {
@@ -38,7 +38,7 @@ export function createConfig(port: number, previewFlags = '') {
   });
 }
 
-export default defineConfig(createConfig(8181), {
+export default defineConfig(createConfig({ port: 8181, isProduction: false }), {
   projects: [
     { name: 'e2e', testDir: 'e2e/tests' },
     { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
