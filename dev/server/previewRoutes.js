@@ -34,10 +34,7 @@ const ROUTES = {
   'GET /preview/pdf.worker.mjs': createPdfJsRoute('pdf.worker.min.mjs'),
 };
 
-/**
- * @param {import('connect').NextHandleFunction} metroMiddleware
- * @returns {import('connect').NextHandleFunction}
- */
+/** @type {import('expo/metro-config').MetroConfig['server']['enhanceMiddleware']} */
 function addPreviewRoutes(metroMiddleware) {
   return (request, response, next) => {
     const route = ROUTES[`${request.method} ${request.url}`];

@@ -53,3 +53,16 @@ test('a long list renders few rows and loads further pages on scrolling', async 
 
   expect(await app.getReceiptRows().count()).toBeLessThan(40);
 });
+
+test('the list keeps its scroll position while a receipt is open', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.openApp({ seed: 'sample' });
+  await app.getReceiptRows().first().hover();
+  await page.mouse.wheel(0, 1_000);
+
+  await app.pressButtons(/^Götzes/);
+  await app.waitForPdf();
+  await app.pressButtons('Back');
+
+  await expect(app.getButton(/^Götzes/)).toBeInViewport();
+});

@@ -24,6 +24,8 @@ export function useSuggestions({ request, onSelect }: SuggestionProps): Suggesti
     queryKey: ['suggestions', request],
     queryFn: () => findSuggestions(services, request),
     placeholderData: keepPreviousData,
+    // An autosave does not change them, because the receipt's own entries are excluded.
+    staleTime: 'static',
   });
 
   function selectSuggestion(suggestion: Suggestion): void {

@@ -103,7 +103,7 @@ export type DispatchChannel = HandoverChannel | 'dropbox';
 export type TransientUploadError = 'network' | 'rateLimited' | 'server';
 export type PermanentUploadError = 'insufficientSpace' | 'invalidPath' | 'noPermission' | 'refused';
 
-export type DispatchError =
+type DispatchError =
   | TransientUploadError
   | PermanentUploadError
   | 'cancelled'

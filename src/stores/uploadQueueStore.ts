@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
-export interface UploadQueueState {
+interface UploadQueueState {
   isConnected: boolean;
   /** The dispatch whose request is in flight. */
   activeDispatchId: string | null;

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 
+import { RECEIPT_PAGE_SIZE } from '@/database/receiptRepository';
 import { startDispatch } from '@/services/dispatches';
 
 import {
@@ -60,4 +62,15 @@ test('a row becomes Sent when a queued upload finishes', async () => {
   await runStep(() => services.networkMonitor.setConnected(true));
 
   expect(getButton(/^Trattoria/)).toHaveAccessibleName(/€186.40, Sent/);
+});
+
+test('a covered list loads no further page', async () => {
+  for (let index = 0; index <= RECEIPT_PAGE_SIZE; index++) await addDraft(services);
+  await renderApp(services);
+  await pressButtons('New receipt');
+  const list = screen.UNSAFE_getByType(FlatList);
+
+  await runStep(list.props.onEndReached);
+
+  expect(list.props.data).toHaveLength(RECEIPT_PAGE_SIZE);
 });

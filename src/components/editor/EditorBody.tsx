@@ -77,6 +77,6 @@ export function EditorBody({ autosaver, hasHostFields }: EditorBodyProps): React
 const styles = StyleSheet.create({
   // The scroll view's page has its own horizontal padding.
   columns: { gap: spacing.sm, paddingRight: spacing.sm },
-  billColumn: { width: '42%', paddingBottom: spacing.xl },
+  billColumn: { width: '42%', maxHeight: 640, paddingBottom: spacing.xl },
   page: { paddingBottom: spacing.xl },
 });

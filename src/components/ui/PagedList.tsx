@@ -43,7 +43,7 @@ export function PagedList<Item extends { id: string }>({
         drawDistance={DRAW_DISTANCE}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => renderItem(item, items?.[index - 1], items?.[index + 1])}
-        // A hidden list, whose query is disabled, has no height and is always at its end.
+        // A hidden list, whose query is disabled, can have no height and is then always at its end.
         onEndReached={() => isEnabled && void fetchNextPage({ cancelRefetch: false })}
         // Otherwise a row that is added at the top would be outside the viewport.
         maintainVisibleContentPosition={{ disabled: true }}
