@@ -1,6 +1,8 @@
 import { MAX_AMOUNT_CENTS } from '@/constants/limits';
 import type { Language } from '@/interfaces/models';
 
+import { cleanText } from './text';
+
 type AmountError = 'amountInvalid' | 'amountDecimals' | 'amountTooHigh';
 type ParsedAmount = { cents: number; error: null } | { cents: null; error: AmountError };
 
@@ -15,9 +17,8 @@ const NUMBER_PATTERNS = [
 ];
 
 export function parseAmount(text: string): ParsedAmount {
-  const numberText = text
+  const numberText = cleanText(text)
     .normalize('NFKC')
-    .trim()
     .replace(CURRENCY_PATTERN, '')
     .trim()
     .replace(ZERO_CENTS_PATTERN, '$1');
@@ -35,7 +36,7 @@ export function parseAmount(text: string): ParsedAmount {
 
 /** Like `parseAmount`, but empty text is 0. */
 export function parseOptionalAmount(text: string): ParsedAmount {
-  return text.trim() === '' ? { cents: 0, error: null } : parseAmount(text);
+  return cleanText(text) === '' ? { cents: 0, error: null } : parseAmount(text);
 }
 
 const CURRENCY_FORMATS: Record<Language, Intl.NumberFormat> = {

@@ -1,10 +1,15 @@
 import deburr from 'lodash/deburr';
 import uniq from 'lodash/uniq';
 
+import { cleanText } from './text';
+
 function splitNormalizedWords(text: string): string[] {
   // iOS replaces a typed apostrophe with U+2019.
-  const normalizedText = deburr(text.toLowerCase().normalize('NFD')).replace(/[‘’`´]/g, "'");
-  return normalizedText.split(/\s+/).filter(Boolean);
+  const normalizedText = deburr(cleanText(text).toLowerCase().normalize('NFD')).replace(
+    /[‘’`´]/g,
+    "'",
+  );
+  return normalizedText.split(' ').filter(Boolean);
 }
 
 /** "mueller" has the spellings "mueller" and "muller", so it matches "Müller" and vice versa. */

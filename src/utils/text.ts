@@ -1,6 +1,9 @@
-/** Composes accents, collapses whitespace and trims. */
+/** Control characters, soft hyphens, zero-width spaces and direction marks in pasted text. */
+const INVISIBLE_PATTERN = /[\0-\x08\x0e-\x1f\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069]/g;
+
+/** Removes invisible characters, composes accents, collapses whitespace and trims. */
 export function cleanText(text: string): string {
-  return text.normalize('NFC').replace(/\s+/g, ' ').trim();
+  return text.replace(INVISIBLE_PATTERN, '').normalize('NFC').replace(/\s+/g, ' ').trim();
 }
 
 /** Two persons, places or occasions are duplicates if their identity keys are equal. */

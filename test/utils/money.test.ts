@@ -15,6 +15,7 @@ test.each([
   ]),
   [1999, '19,99'],
   [50, ',50'],
+  [1999, '\u200e19,99\u00a0€'],
   [123400, '1.234,-'],
   [9999999, '99.999,99'],
 ])('parseAmount returns %i cents for "%s"', (expectedCents, text) => {

@@ -1,4 +1,4 @@
-import { getInitials } from '@/utils/text';
+import { cleanText, getInitials } from '@/utils/text';
 
 test.each([
   ['AM', 'Prof. Dr. Anna Müller'],
@@ -7,4 +7,14 @@ test.each([
   ['M', 'Mia'],
 ])('getInitials returns "%s" for "%s"', (expectedInitials, name) => {
   expect(getInitials(name)).toBe(expectedInitials);
+});
+
+test.each([
+  ['surplus whitespace', ' Anna\u00a0\tMüller\r\n'],
+  ['a combining diaeresis', 'Anna Mu\u0308ller'],
+  ['direction marks', '\u202aAnna Müller\u202c'],
+  ['a soft hyphen and a zero-width space', 'Anna \u200bMül\u00adler'],
+  ['a NUL character', 'Anna\0 Müller'],
+])('cleanText gives the clean name for one with %s', (_description, text) => {
+  expect(cleanText(text)).toBe('Anna Müller');
 });
