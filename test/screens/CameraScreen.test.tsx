@@ -90,6 +90,15 @@ test('Retake returns to the viewfinder and stores nothing', async () => {
   expect(listFileContents()).toEqual([]);
 });
 
+test('a library that fails to open shows a message', async () => {
+  services.photoLibrary.pickPhoto.mockRejectedValue(new Error('picker failed'));
+  await openCamera();
+
+  await pressButtons('Library');
+
+  expect(screen.getByText(/did not work/)).toBeOnTheScreen();
+});
+
 test('a failed capture shows a message', async () => {
   services.camera.takePhoto.mockRejectedValue(new Error('capture failed'));
   await openCamera();

@@ -54,6 +54,12 @@ test('the date that is chosen in a system dialog is shown', async () => {
   expect(screen.getByText('Fri, 14 Feb 2025')).toBeVisible();
 });
 
+test('the thumbnail opens the photo', async () => {
+  await pressButtons('View bill photo');
+
+  expect(screen.getByRole('heading', { name: 'Bill photo' })).toBeVisible();
+});
+
 describe('when saving fails', () => {
   let runStatement;
 

@@ -44,6 +44,10 @@ export async function pressButtons(...names) {
   for (const name of names) await runStep(() => fireEvent.press(getButton(name)));
 }
 
+export function pressTab(name) {
+  return runStep(() => fireEvent.press(screen.getByRole('tab', { name })));
+}
+
 export function pressButtonTwice(name) {
   const button = getButton(name);
   return runStep(() => {
