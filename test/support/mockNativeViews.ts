@@ -14,3 +14,8 @@ jest.mock('@shopify/flash-list', () => ({
   ...jest.requireActual('@shopify/flash-list'),
   FlashList: jest.requireActual('react-native').FlatList,
 }));
+
+// Metro bundles this source. Jest would load the CommonJS build, whose worklets Babel cannot find.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
