@@ -40,7 +40,10 @@ test('Return moves to the next field', async ({ app, page }) => {
   }
 });
 
-test('a toggled occasion becomes one favourite, also when it is repeated', async ({ app }) => {
+test('a toggled occasion becomes one favourite, also when it is repeated', async ({
+  app,
+  page,
+}) => {
   await app.openNewReceipt();
   await app.getField('Occasion').fill('Projekt');
   await app.getControl('switch', 'Add to favourites').click();
@@ -52,10 +55,10 @@ test('a toggled occasion becomes one favourite, also when it is repeated', async
   await app.getField('Occasion').fill(' projektabschluss ');
   await app.pressButtons('Check & sign', 'Favourites: Occasions');
 
-  await expect(app.getButton(/^p/i)).toHaveAccessibleName('Projektabschluss');
+  await expect(page.getByRole('dialog').getByText(/^p/i)).toHaveText(['Projektabschluss']);
   await app.pressButtons('Close', 'Back');
   await app.openFavourites('occasion');
-  await expect(app.getButton(/^p/i)).toHaveAccessibleName('Projektabschluss');
+  await expect(app.getButton(/^p/i)).toHaveText([/Projektabschluss/]);
 });
 
 test('the hints do not block signing', async ({ app, page }) => {

@@ -50,7 +50,7 @@ export function PhotoScreen({ route }: ScreenProps<'Photo'>): ReactElement {
           <ResumableZoom maxScale={MAX_ZOOM}>
             <Image
               source={uri}
-              alt={t('photo.title')}
+              accessibilityLabel={t('photo.title')}
               contentFit="contain"
               cachePolicy="memory"
               allowDownscaling={false}

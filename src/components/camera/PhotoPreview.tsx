@@ -28,7 +28,7 @@ export function PhotoPreview({ photo, onChange, onAccept }: PhotoPreviewProps): 
       <View style={styles.frame} onLayout={measureFrame}>
         <Image
           source={uri}
-          alt={t('photo.title')}
+          accessibilityLabel={t('photo.title')}
           contentFit="contain"
           cachePolicy="memory"
           style={[

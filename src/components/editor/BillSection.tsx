@@ -82,7 +82,7 @@ export function BillSection(): ReactElement {
       >
         <Image
           source={photo?.uri}
-          alt={t('photo.title')}
+          accessibilityLabel={t('photo.title')}
           cachePolicy="memory"
           contentFit={isWide ? 'contain' : 'cover'}
           style={StyleSheet.absoluteFill}
