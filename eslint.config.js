@@ -74,7 +74,7 @@ module.exports = defineConfig([
   restrictImports(['src/{components,hooks}/**'], [ADAPTERS, IO_LIBRARIES, SCREENS]),
   restrictImports(['src/services/**'], [ADAPTERS, IO_LIBRARIES, UI_LAYERS]),
   restrictImports(
-    ['src/{database,pdf,schemas,utils,interfaces}/**'],
+    ['src/{database,pdf,schemas,utils,interfaces,stores,i18n,styles}/**'],
     [ADAPTERS, IO_LIBRARIES, UI_LAYERS, SERVICES],
   ),
   restrictImports(['src/adapters/**', 'index.tsx'], [CONTACTS_ROOT, UI_LAYERS, SERVICES]),
