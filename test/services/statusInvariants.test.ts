@@ -54,12 +54,14 @@ test('no sequence of overlapping actions reaches an invalid status', async () =>
     size: 'max',
   });
   const reachedStatuses = new Set();
+  let uploadCount = 0;
 
   await assert(
     asyncProperty(batches, async (actionBatches) => {
       const services = await createServices();
       services.printer.printPdf.mockResolvedValue('cancelled');
       await linkDropbox(services);
+      services.uploadQueue.startProcessing();
       let receiptId = await addCompleteReceipt(services);
 
       for (const actionNames of actionBatches) {
@@ -71,9 +73,11 @@ test('no sequence of overlapping actions reaches an invalid status', async () =>
         await expectValidStatus(services, receipt);
         reachedStatuses.add(receipt.status);
       }
+      uploadCount += services.dropbox.uploadFile.mock.calls.length;
     }),
     { seed: 1 },
   );
 
   expect(reachedStatuses).toEqual(new Set(['draft', 'complete', 'signed', 'sent']));
+  expect(uploadCount).toBeGreaterThan(0);
 });
