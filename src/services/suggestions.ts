@@ -3,6 +3,7 @@ import uniqBy from 'lodash/uniqBy';
 import { searchFavourites } from '@/database/favouriteRepository';
 import { findPreviousVisitId, type PlaceVisit, searchHistory } from '@/database/historyRepository';
 import { findReceipt } from '@/database/receiptRepository';
+import type { MatchMode } from '@/database/statements';
 import {
   GUEST_SOURCES,
   type Receipt,
@@ -36,13 +37,16 @@ export async function findSuggestions(
   // The history returns one person once per source, and excluded entries use up rows too.
   const limit = (MAX_SUGGESTION_COUNT + excludedKeys.length) * GUEST_SOURCES.length;
 
+  // An empty query matches everything in either mode.
+  const modes: MatchMode[] = query === '' ? ['wordPrefix'] : ['wordPrefix', 'substring'];
+
   const rankedMatches = await database.read((sql) =>
-    Promise.all([
-      searchFavourites(sql, { kind, query, limit, mode: 'wordPrefix' }),
-      searchHistory(sql, { kind, query, limit, mode: 'wordPrefix' }, receiptId),
-      searchFavourites(sql, { kind, query, limit, mode: 'substring' }),
-      searchHistory(sql, { kind, query, limit, mode: 'substring' }, receiptId),
-    ]),
+    Promise.all(
+      modes.flatMap((mode) => [
+        searchFavourites(sql, { kind, query, limit, mode }),
+        searchHistory(sql, { kind, query, limit, mode }, receiptId),
+      ]),
+    ),
   );
   return uniqBy(rankedMatches.flat(), buildSuggestionKey)
     .filter((match) => !excludedKeys.includes(buildSuggestionKey(match)))
