@@ -22,7 +22,6 @@ export interface ListRowProps extends AccessibilityProps {
   subtitle?: string;
   trailing?: ReactNode;
   style?: StyleProp<ViewStyle>;
-  disabled?: boolean;
   onPress?: () => void;
 }
 
