@@ -82,10 +82,15 @@ export class AppDriver {
     await this.waitForPdf();
   }
 
-  /** Opens the signature screen for the sample receipt that is complete. */
-  async openSignature(options = {}) {
+  /** Opens the editor for the sample receipt that is complete. */
+  async openCompleteReceipt(options = {}) {
     await this.openApp({ seed: 'sample', ...options });
-    await this.pressButtons(/^Zum Goldenen Hirschen/, this.strings.editor.checkAndSign);
+    await this.pressButtons(/^Zum Goldenen Hirschen/);
+  }
+
+  async openSignature(options = {}) {
+    await this.openCompleteReceipt(options);
+    await this.pressButtons(this.strings.editor.checkAndSign);
     await this.getControl('img', this.strings.signature.pad).waitFor();
   }
 
@@ -115,11 +120,11 @@ export class AppDriver {
   }
 
   /** Fills in everything but the photo on the first receipt of an empty app. */
-  async fillFirstReceipt({ occasion = 'Abstimmung Rahmenvertrag' } = {}) {
+  async fillFirstReceipt() {
     const { editor, fields } = this.strings;
     await this.getField(fields.placeName).fill('Zum Goldenen Löwen');
     await this.getField(fields.placeAddress).fill('Lindenstraße 14, 80331 München');
-    await this.getField(fields.occasion).fill(occasion);
+    await this.getField(fields.occasion).fill('Abstimmung Rahmenvertrag');
     await this.getField(fields.hostName).fill('Jonas Weber');
     await this.getField(fields.hostCompany).fill('Weber Consulting');
     await this.addGuest('Dr. Anna Müller', 'Nordwerk GmbH');

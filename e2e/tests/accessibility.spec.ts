@@ -41,13 +41,19 @@ async function listSmallControls(page) {
 }
 
 for (const [name, openScreen] of Object.entries(SCREENS)) {
-  test(`${name}: no serious axe finding and no control under 44 pt`, async ({ app, page }) => {
-    await app.openApp({ seed: 'sample' });
+  test.describe(name, () => {
+    test.beforeEach(async ({ app }) => {
+      await app.openApp({ seed: 'sample' });
+      await openScreen(app);
+      await app.waitForStableScreen();
+    });
 
-    await openScreen(app);
-    await app.waitForStableScreen();
+    test('has no serious axe finding', async ({ page }) => {
+      expect(await listSeriousViolations(page)).toEqual([]);
+    });
 
-    expect(await listSeriousViolations(page)).toEqual([]);
-    expect(await listSmallControls(page)).toEqual([]);
+    test('has no control under 44 pt', async ({ page }) => {
+      expect(await listSmallControls(page)).toEqual([]);
+    });
   });
 }

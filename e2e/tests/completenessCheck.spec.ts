@@ -59,8 +59,7 @@ test('an invalid amount gets its message when the field is left', async ({ app }
 });
 
 test('an ambiguous amount survives a restart as typed and fails the check', async ({ app }) => {
-  await app.openApp({ seed: 'sample' });
-  await app.pressButtons(/^Zum Goldenen Hirschen/);
+  await app.openCompleteReceipt();
   await app.getField('Bill total').fill('1.234');
   await app.pressButtons('Back');
   await expect(app.getText('Missing: amount')).toBeVisible();

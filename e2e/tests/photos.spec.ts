@@ -7,8 +7,7 @@ import {
 } from '../support/photos';
 
 async function replacePhoto(app, file) {
-  await app.openApp({ seed: 'sample' });
-  await app.pressButtons(/^Zum Goldenen Hirschen/);
+  await app.openCompleteReceipt();
   await app.pickPhoto(file, 'Library');
 }
 
@@ -73,8 +72,8 @@ test('a file that cannot be decoded gets a message and keeps the previous photo'
 });
 
 test('a stored photo can be rotated', async ({ app, device }) => {
-  await app.openApp({ seed: 'sample' });
-  await app.pressButtons(/^Zum Goldenen Hirschen/, 'View bill photo', 'Rotate', 'Close');
+  await app.openCompleteReceipt();
+  await app.pressButtons('View bill photo', 'Rotate', 'Close');
 
   await app.signReceipt();
 

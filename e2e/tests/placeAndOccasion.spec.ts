@@ -62,8 +62,7 @@ test('a toggled occasion becomes one favourite, also when it is repeated', async
 });
 
 test('the hints do not block signing', async ({ app, page }) => {
-  await app.openApp({ seed: 'sample' });
-  await app.pressButtons(/^Zum Goldenen Hirschen/);
+  await app.openCompleteReceipt();
   await app.getField('Occasion').fill('Geschäftsessen');
   await expect(page.getByRole('status')).toHaveText([/general wording/, /Above €250/]);
 
