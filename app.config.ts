@@ -55,6 +55,9 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    // iOS 27 ends an app without a scene manifest at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    // Android omits the scanner (Google ML Kit) only if package.json builds expo-camera from source.
     [
       'expo-camera',
       { microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false },

@@ -29,7 +29,6 @@ export function createConfig({ port, isProduction }: { port: number; isProductio
       reuseExistingServer: Boolean(PREVIEW_URL),
       timeout: 300_000,
       env: {
-        BROWSER: 'none',
         EXPO_NO_TELEMETRY: '1',
         EXPO_OFFLINE: '1',
         EXPO_UNSTABLE_HEADLESS: '1',

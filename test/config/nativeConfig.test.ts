@@ -1,5 +1,6 @@
 import { XML } from 'expo/config-plugins';
 import { execSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
 
 // The configuration after all plugins ran. It lacks only what Gradle merges from libraries.
 const config = JSON.parse(
@@ -84,4 +85,37 @@ test('both platforms register the scheme of the Dropbox redirect', () => {
 
 test('an iPad supports all orientations', () => {
   expect(infoPlist['UISupportedInterfaceOrientations~ipad']).toHaveLength(4);
+});
+
+test('iOS has a scene manifest with a delegate', () => {
+  const { UIWindowSceneSessionRoleApplication: scenes } =
+    infoPlist.UIApplicationSceneManifest.UISceneConfigurations;
+
+  expect(scenes).toMatchObject([{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }]);
+});
+
+test('Android builds expo-camera from source', () => {
+  const { configuration } = JSON.parse(
+    execSync('npx expo-modules-autolinking resolve --platform android --json'),
+  );
+
+  expect(configuration.buildFromSource).toEqual(['expo-camera']);
+});
+
+test('both platforms build expo-camera without its barcode scanner', () => {
+  const key = 'expo.camera.barcode-scanner-enabled';
+  const { android, ios } = config._internal.modResults;
+
+  expect(android.gradleProperties).toContainEqual({ type: 'property', key, value: 'false' });
+  expect(ios.podfileProperties[key]).toBe('false');
+});
+
+test('the installed iOS PDF view has its patch', () => {
+  const source = readFileSync(
+    'node_modules/react-native-pdf-renderer/ios/ReactNativePdfRendererLibrary/RNPdfRendererComponentView.mm',
+    'utf8',
+  );
+
+  expect(source).toContain('_props = defaultProps;');
+  expect(source).not.toContain('observerAdded');
 });
