@@ -5,9 +5,10 @@ import PdfRendererView from 'react-native-pdf-renderer';
 import type { PdfViewProps } from '@/interfaces/pdf';
 import { colors, spacing } from '@/styles/theme';
 
-// Both are above the library's defaults, so that a long and narrow bill stays legible.
-const MAX_ZOOM = 8;
-const MAX_PAGE_RESOLUTION = 4096;
+// Android renders each page on the UI thread, as a bitmap of 27 MB at this resolution. Its double
+// tap goes straight to the maximum zoom.
+const MAX_ZOOM = 4;
+const MAX_PAGE_RESOLUTION = 3072;
 
 export function PdfView({ uri, onPageChange, onError }: PdfViewProps): ReactElement {
   return (

@@ -12,3 +12,9 @@ test('the native page index becomes a page number', () => {
 
   expect(onPageChange).toHaveBeenCalledWith(1, 2);
 });
+
+test('resolution and zoom are limited', () => {
+  render(<PdfView uri="file:///documents/1.pdf" />);
+
+  expect(screen.root.props).toMatchObject({ maxPageResolution: 3072, maxZoom: 4 });
+});

@@ -6,6 +6,7 @@ import { computeContentHash } from './contentHash';
 export interface ApiConfig {
   apiUrl: string;
   contentUrl: string;
+  /** For a request without a file. */
   timeoutMs: number;
 }
 
@@ -14,6 +15,9 @@ export const PRODUCTION_API_CONFIG: ApiConfig = {
   contentUrl: 'https://content.dropboxapi.com',
   timeoutMs: 90_000,
 };
+
+/** 32 kbit/s, the speed of a German mobile plan whose data volume is used up. */
+const MIN_UPLOAD_BYTES_PER_MS = 4;
 
 export const NO_RESPONSE_STATUS = 0;
 
@@ -47,11 +51,14 @@ export function createDropboxApi(appKey: string, config: ApiConfig): DropboxApi 
     body: string | ArrayBuffer | undefined,
     headers: Record<string, string>,
   ): Promise<ApiResponse> {
+    // On Android the timeout covers the whole call, including the transfer of the body.
+    const transferMs =
+      typeof body === 'object' ? Math.ceil(body.byteLength / MIN_UPLOAD_BYTES_PER_MS) : 0;
     try {
       const response = await axios.post<unknown>(url, body, {
         adapter: 'xhr',
         headers,
-        timeout: config.timeoutMs,
+        timeout: config.timeoutMs + transferMs,
         validateStatus: null,
       });
       const retryAfterHeader = response.headers['retry-after'] as string | undefined;

@@ -187,6 +187,14 @@ describe('with a linked account', () => {
     });
   });
 
+  test('the timeout of a 1 MB upload allows for a connection of 32 kbit/s', async () => {
+    const send = jest.spyOn(XMLHttpRequest.prototype, 'send');
+
+    await client.uploadFile(PATH, new Uint8Array(1_000_000));
+
+    expect(send.mock.contexts.at(-1).timeout).toBe(20_000 + 250_000);
+  });
+
   test('unlinking revokes the token', async () => {
     await client.unlinkAccount();
 
