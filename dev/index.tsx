@@ -2,7 +2,7 @@ import './preview.css';
 
 import { registerRootComponent } from 'expo';
 
-import { App } from '@/App';
+import { createRootComponent } from '@/App';
 
 import { createPreviewAdapters } from './createPreviewAdapters';
 
@@ -10,4 +10,4 @@ const adapters = createPreviewAdapters();
 // Browser tests listen for this event to inspect storage and to inject faults.
 dispatchEvent(new CustomEvent('previewadapters', { detail: adapters }));
 
-registerRootComponent(() => <App adapters={adapters} />);
+registerRootComponent(createRootComponent(adapters));

@@ -8,3 +8,9 @@ textarea {
   display: flex !important;
   visibility: hidden;
 }
+
+/* A TextInput has no focus outline on a phone. */
+input,
+textarea {
+  outline: none;
+}

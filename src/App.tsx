@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,7 +12,7 @@ import {
 } from 'react-native-safe-area-context';
 
 import { SheetHost } from '@/components/ui/SheetHost';
-import { ToastHost } from '@/components/ui/Toast';
+import { ToastHost } from '@/components/ui/ToastHost';
 import { useStartup } from '@/hooks/useStartup';
 import { createI18n } from '@/i18n/createI18n';
 import type { Adapters } from '@/interfaces/adapters';
@@ -20,15 +20,18 @@ import { RootNavigator } from '@/navigation/RootNavigator';
 import { ServicesProvider } from '@/providers/ServicesProvider';
 import { FatalErrorScreen } from '@/screens/FatalErrorScreen';
 import { SplashScreen } from '@/screens/SplashScreen';
+import type { Services } from '@/services/serviceContext';
+import { createServiceLoader } from '@/services/startServices';
 import { layout } from '@/styles/layout';
 import { colors } from '@/styles/theme';
 
 interface AppProps {
   adapters: Adapters;
+  getServices: () => Promise<Services>;
 }
 
-function AppContent({ adapters }: AppProps): ReactElement {
-  const { result, retryStartup } = useStartup(adapters);
+function AppContent({ adapters, getServices }: AppProps): ReactElement {
+  const { result, retryStartup } = useStartup(adapters, getServices);
   if (!result) return <SplashScreen />;
   if (result.outcome !== 'ready')
     return <FatalErrorScreen cause={result.outcome} onRestart={retryStartup} />;
@@ -52,20 +55,38 @@ function AppContent({ adapters }: AppProps): ReactElement {
   );
 }
 
-export function App({ adapters }: AppProps): ReactElement {
-  const [i18n] = useState(() => createI18n(adapters.system.language));
+function App({ adapters, getServices }: AppProps): ReactElement {
+  const { system } = adapters;
+  const [i18n] = useState(() => createI18n(system.getLanguage()));
+
+  useEffect(() => system.lockPhoneOrientation(), [system]);
+  useEffect(
+    () =>
+      system.subscribeToForeground(() => {
+        if (system.getLanguage() !== i18n.language) void i18n.changeLanguage(system.getLanguage());
+      }),
+    [system, i18n],
+  );
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <I18nextProvider i18n={i18n}>
             <StatusBar style="light" />
-            <AppContent adapters={adapters} />
+            <AppContent adapters={adapters} getServices={getServices} />
           </I18nextProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );
+}
+
+/** Call it once for each JavaScript runtime. Android can mount the result several times. */
+export function createRootComponent(adapters: Adapters): () => ReactElement {
+  const getServices = createServiceLoader(adapters);
+  return function Root() {
+    return <App adapters={adapters} getServices={getServices} />;
+  };
 }
 
 const styles = StyleSheet.create({

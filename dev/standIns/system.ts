@@ -14,7 +14,8 @@ export function createPreviewSystem(): System {
 
   return {
     ...system,
-    language: language === 'de' || language === 'en' ? language : system.language,
+    getLanguage: () => (language === 'de' || language === 'en' ? language : system.getLanguage()),
+    lockPhoneOrientation: () => () => undefined,
     openAppSettings: () => showDialog('System settings', [], { Close: undefined }),
     playSuccessHaptic: () => Promise.resolve(),
     interceptBackButton(listener) {

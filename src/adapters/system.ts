@@ -7,6 +7,8 @@ import { AppState, BackHandler, Linking } from 'react-native';
 
 import type { System, Unsubscribe } from '@/interfaces/system';
 
+import { lockPhoneOrientation } from './orientation';
+
 function subscribeToActivity(isActive: boolean, listener: () => void): Unsubscribe {
   const subscription = AppState.addEventListener('change', (state) => {
     if ((state === 'active') === isActive) listener();
@@ -27,8 +29,9 @@ export function createSystem(): System {
   void SplashScreen.preventAutoHideAsync();
 
   return {
-    language: getLocales()[0].languageCode === 'de' ? 'de' : 'en',
     appVersion: Constants.expoConfig?.version ?? '',
+    getLanguage: () => (getLocales()[0].languageCode === 'de' ? 'de' : 'en'),
+    lockPhoneOrientation,
     createUuid: randomUUID,
     hideSplashScreen: SplashScreen.hide,
     openAppSettings: () => Linking.openSettings(),

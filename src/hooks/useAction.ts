@@ -2,10 +2,10 @@ import { type MutationKey, useMutation, type UseMutationResult } from '@tanstack
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '@/components/ui/Toast';
 import type { ErrorContext } from '@/interfaces/system';
 import { useServices } from '@/providers/ServicesProvider';
 import type { Services } from '@/services/serviceContext';
+import { showToast } from '@/stores/toastStore';
 
 interface ActionOptions extends ErrorContext {
   mutationKey?: MutationKey;

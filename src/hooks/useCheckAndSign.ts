@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Keyboard } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
-import { hideToast } from '@/components/ui/Toast';
 import { describeMissingFields } from '@/i18n/describeMissingFields';
 import { CHECKED_FIELDS, type CheckedField } from '@/schemas/receiptSchema';
 import { saveReusableValues } from '@/services/favourites';
 import { findBillPhoto } from '@/services/photos';
+import { clearToasts } from '@/stores/toastStore';
 import type { Autosaver } from '@/utils/autosaver';
 
 import { useAction } from './useAction';
@@ -33,7 +34,7 @@ export function useCheckAndSign(
 
   async function openSignature(): Promise<void> {
     // A pending Undo must not change the receipt after its summary is shown.
-    hideToast();
+    clearToasts();
     // Also without changes, because a receipt that was reverted to a draft becomes complete here.
     autosaver.scheduleSave();
     if (await autosaver.flushChanges()) navigation.navigate('Signature', { receiptId });
@@ -41,7 +42,8 @@ export function useCheckAndSign(
 
   const { runOnce } = useAction(
     async (services) => {
-      Keyboard.dismiss();
+      // A closing keyboard scrolls on every frame, which would override the scroll to an error.
+      await KeyboardController.dismiss();
       await saveReusableValues(services, form.getValues(), form.getValues('favouriteToggles'));
       form.setValue('billPhotoUri', (await findBillPhoto(services, receiptId)).uri);
       await form.handleSubmit(openSignature, revealErrors)();

@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '@/components/ui/Toast';
 import { useServices } from '@/providers/ServicesProvider';
 import { type DropboxStatus, getDropboxStatus, linkDropbox } from '@/services/dropboxAccount';
+import { showToast } from '@/stores/toastStore';
 
 import { type ActionResult, useAction } from './useAction';
 

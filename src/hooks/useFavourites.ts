@@ -1,7 +1,6 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '@/components/ui/Toast';
 import {
   deleteFavourite,
   FAVOURITE_PAGE_SIZE,
@@ -12,6 +11,7 @@ import {
 } from '@/database/favouriteRepository';
 import type { Favourite, FavouriteInput, FavouriteKind } from '@/interfaces/models';
 import { useServices } from '@/providers/ServicesProvider';
+import { showToast } from '@/stores/toastStore';
 
 import { flattenPages, type PagedQuery } from './pagedQuery';
 import { useAction } from './useAction';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '@/components/ui/Toast';
 import type { Guest } from '@/interfaces/models';
 import { useServices } from '@/providers/ServicesProvider';
+import { showToast } from '@/stores/toastStore';
 import { type ParticipantError, validateNewGuest } from '@/utils/participants';
 
 import { setFieldValue, useReceiptFormContext } from './useReceiptForm';

@@ -4,9 +4,9 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { showToast } from '@/components/ui/Toast';
 import { type Guest, GUEST_SOURCES } from '@/interfaces/models';
 import { favouriteSchemas } from '@/schemas/favouriteSchema';
+import { showToast } from '@/stores/toastStore';
 import { toPerson } from '@/utils/participants';
 
 import { useGuestActions } from './useGuestActions';

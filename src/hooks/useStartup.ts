@@ -1,15 +1,14 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { Outfit_400Regular } from '@expo-google-fonts/outfit/400Regular';
 import { Outfit_500Medium } from '@expo-google-fonts/outfit/500Medium';
 import { Outfit_600SemiBold } from '@expo-google-fonts/outfit/600SemiBold';
 import { Outfit_700Bold } from '@expo-google-fonts/outfit/700Bold';
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { loadAsync } from 'expo-font';
 import { useEffect, useState } from 'react';
 
 import { NewerFormatError } from '@/database/database';
 import type { Adapters } from '@/interfaces/adapters';
 import type { Services } from '@/services/serviceContext';
-import { startServices } from '@/services/startServices';
 import { fonts } from '@/styles/theme';
 
 type StartupResult =
@@ -29,11 +28,14 @@ const FONT_ASSETS = {
   ...Ionicons.font,
 };
 
-async function startApp(adapters: Adapters): Promise<StartupResult> {
+async function startApp(
+  adapters: Adapters,
+  getServices: () => Promise<Services>,
+): Promise<StartupResult> {
   const { reportError } = adapters.crashReporter;
   const fontLoading = loadAsync(FONT_ASSETS).catch(reportError);
   try {
-    return { outcome: 'ready', services: await startServices(adapters) };
+    return { outcome: 'ready', services: await getServices() };
   } catch (error) {
     reportError(error);
     return { outcome: error instanceof NewerFormatError ? 'newerFormat' : 'databaseError' };
@@ -42,13 +44,13 @@ async function startApp(adapters: Adapters): Promise<StartupResult> {
   }
 }
 
-export function useStartup(adapters: Adapters): Startup {
+export function useStartup(adapters: Adapters, getServices: () => Promise<Services>): Startup {
   const [result, setResult] = useState<StartupResult | null>(null);
 
   useEffect(() => {
     if (result) adapters.system.hideSplashScreen();
-    else void startApp(adapters).then(setResult);
-  }, [adapters, result]);
+    else void startApp(adapters, getServices).then(setResult);
+  }, [adapters, getServices, result]);
 
   return { result, retryStartup: () => setResult(null) };
 }

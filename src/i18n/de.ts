@@ -10,6 +10,7 @@ export const de: Translation = {
     done: 'Fertig',
     edit: 'Bearbeiten',
     loading: 'Wird geladen',
+    next: 'Weiter',
     openSettings: 'Einstellungen öffnen',
     retry: 'Erneut versuchen',
     save: 'Speichern',

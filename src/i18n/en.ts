@@ -8,6 +8,7 @@ export const en = {
     done: 'Done',
     edit: 'Edit',
     loading: 'Loading',
+    next: 'Next',
     openSettings: 'Open settings',
     retry: 'Retry',
     save: 'Save',

@@ -20,8 +20,11 @@ export interface CrashReporter {
 }
 
 export interface System {
-  language: Language;
   appVersion: string;
+  /** Android changes the language without restarting the app. */
+  getLanguage(): Language;
+  /** Keeps a phone in portrait orientation. The lock belongs to the current Android activity. */
+  lockPhoneOrientation(): Unsubscribe;
   createUuid(): string;
   hideSplashScreen(): void;
   openAppSettings(): Promise<void>;

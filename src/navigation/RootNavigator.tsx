@@ -39,15 +39,23 @@ function Tabs(): ReactElement {
 export function RootNavigator(): ReactElement {
   const isMotionReduced = useReducedMotion();
   return (
-    <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
+    <NavigationContainer theme={THEME}>
       <Stack.Navigator
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
       >
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Editor" component={EditorScreen} />
         <Stack.Screen name="Detail" component={DetailScreen} />
-        {/* From iOS 26 the back swipe works on the whole screen and would interrupt a stroke. */}
-        <Stack.Group screenOptions={{ presentation: 'fullScreenModal', gestureEnabled: false }}>
+        {/*
+          Cards, because iOS can freeze if a modal closes while the screen below it is replaced.
+          From iOS 26 the back swipe works on the whole screen and would interrupt a drag.
+        */}
+        <Stack.Group
+          screenOptions={{
+            animation: isMotionReduced ? 'fade' : 'slide_from_bottom',
+            gestureEnabled: false,
+          }}
+        >
           <Stack.Screen name="Signature" component={SignatureScreen} />
           <Stack.Screen name="Camera" component={CameraScreen} />
           <Stack.Screen name="Photo" component={PhotoScreen} />

@@ -28,7 +28,6 @@ export function ServicesProvider({ services, children }: ServicesProviderProps):
     () => services.database.subscribeToCommits(() => void queryClient.invalidateQueries()),
     [services, queryClient],
   );
-  useEffect(() => services.uploadQueue.startProcessing(), [services]);
 
   return (
     <ServicesContext value={services}>

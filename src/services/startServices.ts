@@ -3,6 +3,7 @@ import { Mutex } from 'async-mutex';
 import { openDatabase } from '@/database/database';
 import { listBlankDraftIds } from '@/database/receiptRepository';
 import type { Adapters } from '@/interfaces/adapters';
+import { memoizeSuccess } from '@/utils/memoizeSuccess';
 
 import { discardUntouchedDraft } from './drafts';
 import { deleteOrphanedToken } from './dropboxAccount';
@@ -33,4 +34,18 @@ export async function startServices(adapters: Adapters): Promise<Services> {
   const context: ServiceContext = { ...adapters, database, receiptMutex: new Mutex() };
   await recoverPreviousRun(context);
   return { ...context, uploadQueue: createUploadQueue(context) };
+}
+
+/**
+ * Returns a function that starts the services and the upload queue once. Also a repeat after a
+ * failure reuses the connection: on Android, two connections to one file share a native object,
+ * which closes when the first of them is garbage-collected.
+ */
+export function createServiceLoader(adapters: Adapters): () => Promise<Services> {
+  const openSqlConnection = memoizeSuccess(adapters.openSqlConnection);
+  return memoizeSuccess(async () => {
+    const services = await startServices({ ...adapters, openSqlConnection });
+    services.uploadQueue.startProcessing();
+    return services;
+  });
 }

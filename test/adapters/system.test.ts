@@ -14,7 +14,7 @@ test.each([
 ])('the device language %p gives the interface language %p', (languageCode, expectedLanguage) => {
   getLocales.mockReturnValue([{ languageCode }]);
 
-  expect(createSystem().language).toBe(expectedLanguage);
+  expect(createSystem().getLanguage()).toBe(expectedLanguage);
 });
 
 test.each([

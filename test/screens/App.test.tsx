@@ -1,9 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 
-import { App } from '@/App';
-
 import { createFakeAdapters } from '../support/fakeAdapters';
-import { advanceTime, pressButtons, renderApp } from '../support/renderApp';
+import { advanceTime, pressButtons, renderApp, renderRoot, runStep } from '../support/renderApp';
 import { addSignedReceipt, createServices } from '../support/services';
 
 let adapters;
@@ -12,29 +10,24 @@ beforeEach(async () => {
   adapters = await createFakeAdapters();
 });
 
-async function startApp() {
-  render(<App adapters={adapters} />);
-  await advanceTime();
-}
-
 test('the splash screen is hidden when the list is ready', async () => {
-  await startApp();
+  await renderRoot(adapters);
 
   expect(screen.getByText('No receipts yet')).toBeVisible();
   expect(adapters.system.hideSplashScreen).toHaveBeenCalled();
 });
 
 test('a German device gets the German interface', async () => {
-  adapters.system.language = 'de';
+  adapters.system.getLanguage.mockReturnValue('de');
 
-  await startApp();
+  await renderRoot(adapters);
 
   expect(screen.getByRole('tab', { name: 'Belege' })).toBeSelected();
 });
 
 test('after a database error the start can be repeated', async () => {
   adapters.openSqlConnection.mockRejectedValueOnce(new Error('disk I/O error'));
-  await startApp();
+  await renderRoot(adapters);
   expect(screen.getByText('Could not open your receipts')).toBeVisible();
 
   await pressButtons('Restart');
@@ -45,9 +38,51 @@ test('after a database error the start can be repeated', async () => {
 test('a database from a newer version asks for an update', async () => {
   await adapters.sql.execAsync('PRAGMA user_version = 99');
 
-  await startApp();
+  await renderRoot(adapters);
 
   expect(screen.getByText('Please update Tischbeleg')).toBeVisible();
+});
+
+test('a change of the device language applies on return to the app', async () => {
+  await renderApp(adapters);
+  adapters.system.getLanguage.mockReturnValue('de');
+
+  await runStep(adapters.system.enterForeground);
+
+  expect(screen.getByRole('tab', { name: 'Belege' })).toBeSelected();
+});
+
+test('a repeated start reuses the connection of the failed one', async () => {
+  jest.spyOn(adapters.sql, 'execAsync').mockRejectedValueOnce(new Error('disk is full'));
+  await renderRoot(adapters);
+
+  await pressButtons('Restart');
+
+  expect(screen.getByText('No receipts yet')).toBeVisible();
+  expect(adapters.openSqlConnection).toHaveBeenCalledTimes(1);
+});
+
+describe('a second mount in one runtime', () => {
+  beforeEach(async () => {
+    jest.spyOn(adapters.networkMonitor, 'subscribe');
+    const Root = await renderRoot(adapters);
+    screen.unmount();
+    render(<Root />);
+    await advanceTime();
+  });
+
+  test('shows the list without opening the database again', () => {
+    expect(screen.getByText('No receipts yet')).toBeVisible();
+    expect(adapters.openSqlConnection).toHaveBeenCalledTimes(1);
+  });
+
+  test('starts no second upload queue', () => {
+    expect(adapters.networkMonitor.subscribe).toHaveBeenCalledTimes(1);
+  });
+
+  test('locks the orientation of the new activity', () => {
+    expect(adapters.system.lockPhoneOrientation).toHaveBeenCalledTimes(2);
+  });
 });
 
 describe('a render error', () => {

@@ -33,7 +33,8 @@ function createFakeSystem() {
   const events = new EventEmitter();
   let uuidCount = 0;
   return {
-    language: 'en',
+    getLanguage: jest.fn(() => 'en'),
+    lockPhoneOrientation: jest.fn(() => () => undefined),
     appVersion: '1.2.3',
     createUuid: () => `3f2a9c1e-0000-4000-8000-${String(++uuidCount).padStart(12, '0')}`,
     hideSplashScreen: jest.fn(),

@@ -1,8 +1,13 @@
 import 'react-native-gesture-handler/jestSetup';
 
-jest.mock('react-native-keyboard-controller', () =>
-  jest.requireActual('react-native-keyboard-controller/jest'),
-);
+jest.mock('react-native-keyboard-controller', () => {
+  const { dismissFakeKeyboard, useFakeKeyboardState } = jest.requireActual('./fakeKeyboard');
+  return {
+    ...jest.requireActual('react-native-keyboard-controller/jest'),
+    KeyboardController: { dismiss: dismissFakeKeyboard },
+    useKeyboardState: useFakeKeyboardState,
+  };
+});
 
 jest.mock(
   'react-native-safe-area-context',

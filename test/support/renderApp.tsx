@@ -1,15 +1,32 @@
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { App } from '@/App';
+import { createRootComponent } from '@/App';
+import { useReceiptFilterStore } from '@/stores/receiptFilterStore';
+import { clearToasts } from '@/stores/toastStore';
 
+import { resetKeyboard } from './fakeKeyboard';
 import { addCompleteReceipt, createServices } from './services';
 
 jest.useFakeTimers();
 configure({ asyncUtilTimeout: 5_000 });
 
+beforeEach(() => {
+  clearToasts();
+  resetKeyboard();
+  useReceiptFilterStore.getState().clearFilter();
+});
+
+/** Resolves to the root component, without waiting for any screen. */
+export async function renderRoot(adapters) {
+  const Root = createRootComponent(adapters);
+  render(<Root />);
+  await advanceTime();
+  return Root;
+}
+
 export async function renderApp(services) {
-  render(<App adapters={services} />);
+  await renderRoot(services);
   await screen.findByRole('tab', { name: 'Receipts' });
   await advanceTime();
 }

@@ -28,6 +28,10 @@ export function AmountField({ isSmall, ...fieldProps }: AmountFieldProps): React
       }
       placeholder={t('editor.amountPlaceholder')}
       inputMode="decimal"
+      // The number pad has no return key. iOS adds a button, whose default label is English.
+      inputAccessoryViewButtonLabel={
+        fieldProps.returnKeyType === 'next' ? t('common.next') : t('common.done')
+      }
       autoComplete="off"
       maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       style={{ fontFamily, fontSize }}

@@ -4,7 +4,7 @@ import { type FieldValues, useWatch } from 'react-hook-form';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 import type { Suggestion } from '@/interfaces/models';
 import type { SuggestionRequest } from '@/services/suggestions';
-import { useFocusStore } from '@/stores/focusStore';
+import { useWasFocusedLast } from '@/stores/lastFocusedFieldStore';
 
 import { SuggestionChips } from './SuggestionChips';
 import { SuggestionList } from './SuggestionList';
@@ -27,7 +27,7 @@ export function AutocompleteField<Values extends FieldValues>({
   const text: string = useWatch({ control: form.control, name });
   const [isTyping, setIsTyping] = useState(false);
   // The matches outlast a blur, so that hiding the keyboard reveals more of them.
-  const isLastFocused = useFocusStore(({ lastFocusedName }) => lastFocusedName === name);
+  const isLastFocused = useWasFocusedLast([name]);
   const request = { ...suggestionScope, query: text.trim() };
   const isEmpty = request.query === '';
 

@@ -15,10 +15,13 @@ import { AmountSection } from './AmountSection';
 import { BillSection } from './BillSection';
 import { EditorFooter } from './EditorFooter';
 import { EditorScrollView } from './EditorScrollView';
+import { FieldAnchor, FieldViewsContext } from './FieldAnchor';
 import { OccasionSection } from './OccasionSection';
 import { ParticipantsSection } from './ParticipantsSection';
 import { PlaceSection } from './PlaceSection';
-import { type Section, SECTION_BY_FIELD } from './sections';
+
+/** Leaves a section's title visible above its first field. */
+const SCROLL_MARGIN = 68;
 
 interface EditorBodyProps {
   autosaver: Autosaver;
@@ -32,20 +35,19 @@ export function EditorBody({ autosaver, hasHostFields }: EditorBodyProps): React
   const [top, setTop] = useState(0);
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const pageRef = useRef<View>(null);
-  const [sectionViews] = useState(() => new Map<Section, View | null>());
+  const [fieldViews] = useState(() => new Map<CheckedField, View | null>());
 
   function scrollToField(field: CheckedField): void {
     if (!pageRef.current) return;
-    sectionViews.get(SECTION_BY_FIELD[field])?.measureLayout(pageRef.current, (_x, y) => {
-      scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced });
+    fieldViews.get(field)?.measureLayout(pageRef.current, (_x, y) => {
+      scrollViewRef.current?.scrollTo({
+        y: Math.max(0, y - SCROLL_MARGIN),
+        animated: !isMotionReduced,
+      });
     });
   }
 
   const checkAndSign = useCheckAndSign(useReceiptFormContext(), autosaver, scrollToField);
-
-  function renderSection(section: Section, content: ReactElement): ReactElement {
-    return <View ref={(view) => void sectionViews.set(section, view)}>{content}</View>;
-  }
 
   return (
     <>
@@ -61,11 +63,19 @@ export function EditorBody({ autosaver, hasHostFields }: EditorBodyProps): React
         )}
         <EditorScrollView ref={scrollViewRef} top={top}>
           <View ref={pageRef} style={[layout.page, styles.page]}>
-            {!isWide && renderSection('bill', <BillSection />)}
-            {renderSection('place', <PlaceSection />)}
-            {renderSection('occasion', <OccasionSection hasHostFields={hasHostFields} />)}
-            {renderSection('participants', <ParticipantsSection hasHostFields={hasHostFields} />)}
-            {renderSection('amount', <AmountSection />)}
+            <FieldViewsContext value={fieldViews}>
+              {!isWide && (
+                <FieldAnchor fields={['billPhotoUri', 'mealDate']}>
+                  <BillSection />
+                </FieldAnchor>
+              )}
+              <PlaceSection />
+              <OccasionSection hasHostFields={hasHostFields} />
+              <ParticipantsSection hasHostFields={hasHostFields} />
+              <FieldAnchor fields={['totalText', 'tipText']}>
+                <AmountSection />
+              </FieldAnchor>
+            </FieldViewsContext>
           </View>
         </EditorScrollView>
       </View>

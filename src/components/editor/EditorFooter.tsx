@@ -11,7 +11,7 @@ import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
 import { type ReceiptFormValues, useReceiptFormContext } from '@/hooks/useReceiptForm';
 import { listFailingFields } from '@/schemas/receiptSchema';
-import { useFocusStore } from '@/stores/focusStore';
+import { useWasFocusedLast } from '@/stores/lastFocusedFieldStore';
 import { layout } from '@/styles/layout';
 import { colors, radii, spacing } from '@/styles/theme';
 
@@ -30,9 +30,7 @@ export function EditorFooter({ onCheckAndSign }: { onCheckAndSign: () => void })
     compute: countDoneSections,
   });
   // The other fields need the space above the keyboard for their suggestions.
-  const isAboveKeyboard = useFocusStore(
-    ({ lastFocusedName }) => lastFocusedName === 'totalText' || lastFocusedName === 'tipText',
-  );
+  const isAboveKeyboard = useWasFocusedLast(['totalText', 'tipText']);
 
   return (
     <KeyboardStickyView enabled={isAboveKeyboard} offset={{ opened: insets.bottom }}>

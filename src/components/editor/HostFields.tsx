@@ -6,13 +6,15 @@ import { TextField } from '@/components/ui/TextField';
 import { useFieldOptions } from '@/hooks/useFieldOptions';
 import { useReceiptFormContext } from '@/hooks/useReceiptForm';
 
+import { FieldAnchor } from './FieldAnchor';
+
 /** Replaces the host row on a receipt that was opened without a host. */
 export function HostFields(): ReactElement {
   const { t } = useTranslation();
   const form = useReceiptFormContext();
   const getFieldOptions = useFieldOptions();
   return (
-    <>
+    <FieldAnchor fields={['hostName', 'hostCompany']}>
       <AppText variant="captionStrong">{t('guests.host')}</AppText>
       <TextField
         {...getFieldOptions('hostName')}
@@ -28,6 +30,6 @@ export function HostFields(): ReactElement {
         returnKeyType="done"
       />
       <AppText variant="captionStrong">{t('guests.title')}</AppText>
-    </>
+    </FieldAnchor>
   );
 }

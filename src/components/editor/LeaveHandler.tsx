@@ -3,13 +3,13 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DiscardSheet } from '@/components/ui/DiscardSheet';
-import { hideToast, showToast } from '@/components/ui/Toast';
 import { useAction } from '@/hooks/useAction';
 import type { Autosave } from '@/hooks/useAutosave';
 import { useReceiptFormContext } from '@/hooks/useReceiptForm';
 import { discardUntouchedDraft } from '@/services/drafts';
 import { saveReusableValues } from '@/services/favourites';
 import type { ServiceContext } from '@/services/serviceContext';
+import { clearToasts, showToast } from '@/stores/toastStore';
 
 /** Saves when the user leaves the editor, and asks first if saving is known to fail. */
 export function LeaveHandler({ autosaver, hasSaveFailed }: Autosave): ReactElement | null {
@@ -46,7 +46,7 @@ export function LeaveHandler({ autosaver, hasSaveFailed }: Autosave): ReactEleme
     () =>
       navigation.addListener('beforeRemove', () => {
         // A pending Undo would act on a form that no longer exists.
-        hideToast();
+        clearToasts();
         saveForReuse();
         finishEditing();
       }),

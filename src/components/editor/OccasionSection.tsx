@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { SectionTitle } from '@/components/ui/SectionTitle';
+import { useDeferredKeyboardDismiss } from '@/hooks/useDeferredKeyboardDismiss';
 import { useFieldOptions } from '@/hooks/useFieldOptions';
 import { setFieldValue, useReceiptFormContext } from '@/hooks/useReceiptForm';
 import type { FavouriteValues } from '@/schemas/favouriteSchema';
@@ -14,11 +14,13 @@ import { isGenericOccasion } from '@/utils/hints';
 import { AutocompleteField } from './AutocompleteField';
 import { FavouritePicker } from './FavouritePicker';
 import { FavouriteToggle } from './FavouriteToggle';
+import { FieldAnchor } from './FieldAnchor';
 
 export function OccasionSection({ hasHostFields }: { hasHostFields: boolean }): ReactElement {
   const { t } = useTranslation();
   const form = useReceiptFormContext();
   const getFieldOptions = useFieldOptions();
+  const dismissKeyboard = useDeferredKeyboardDismiss();
   const [occasion, isToggled] = useWatch({
     control: form.control,
     name: ['occasion', 'favouriteToggles.occasion'],
@@ -26,7 +28,7 @@ export function OccasionSection({ hasHostFields }: { hasHostFields: boolean }): 
 
   function fillOccasion({ label }: FavouriteValues): void {
     setFieldValue(form, 'occasion', label);
-    Keyboard.dismiss();
+    dismissKeyboard();
   }
 
   return (
@@ -36,15 +38,17 @@ export function OccasionSection({ hasHostFields }: { hasHostFields: boolean }): 
         trailing={<FavouritePicker kind="occasion" onSelect={fillOccasion} />}
       />
       <Card>
-        <AutocompleteField
-          {...getFieldOptions('occasion')}
-          form={form}
-          name="occasion"
-          suggestionScope={{ kind: 'occasion', receiptId: form.getValues('id') }}
-          onSelect={fillOccasion}
-          returnKeyType={hasHostFields ? 'next' : 'done'}
-          onSubmitEditing={hasHostFields ? () => form.setFocus('hostName') : undefined}
-        />
+        <FieldAnchor fields={['occasion']}>
+          <AutocompleteField
+            {...getFieldOptions('occasion')}
+            form={form}
+            name="occasion"
+            suggestionScope={{ kind: 'occasion', receiptId: form.getValues('id') }}
+            onSelect={fillOccasion}
+            returnKeyType={hasHostFields ? 'next' : 'done'}
+            onSubmitEditing={hasHostFields ? () => form.setFocus('hostName') : undefined}
+          />
+        </FieldAnchor>
         {isGenericOccasion(occasion) && (
           <Notice tone="warning" message={t('editor.genericOccasionHint')} />
         )}

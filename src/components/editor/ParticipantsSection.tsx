@@ -18,6 +18,7 @@ import { spacing } from '@/styles/theme';
 import { buildPersonKey, listParticipants, toPerson } from '@/utils/participants';
 import { cleanText } from '@/utils/text';
 
+import { FieldAnchor } from './FieldAnchor';
 import { GuestPickerSheet } from './GuestPickerSheet';
 import { GuestRow } from './GuestRow';
 import { GuestSheet, type GuestSheetOptions } from './GuestSheet';
@@ -77,37 +78,39 @@ export function ParticipantsSection({ hasHostFields }: { hasHostFields: boolean 
             </Fragment>
           ))}
         </View>
-        <FieldError error={error} />
-        {guests.length === 0 && <SameGuestsRow />}
-        <SuggestionChips
-          request={{
-            kind: 'person',
-            query: '',
-            receiptId: form.getValues('id'),
-            excludedKeys: listParticipants(form.getValues()).map(buildPersonKey),
-          }}
-          onSelect={(suggestion) =>
-            addGuest({ ...toPerson(suggestion), source: suggestion.source })
-          }
-        />
-        <View style={layout.tileRow}>
-          <ActionTile
-            ref={ref}
-            icon="people-outline"
-            label={t('guests.fromContacts')}
-            onPress={importContact}
+        <FieldAnchor fields={['guests']}>
+          <FieldError error={error} />
+          {guests.length === 0 && <SameGuestsRow />}
+          <SuggestionChips
+            request={{
+              kind: 'person',
+              query: '',
+              receiptId: form.getValues('id'),
+              excludedKeys: listParticipants(form.getValues()).map(buildPersonKey),
+            }}
+            onSelect={(suggestion) =>
+              addGuest({ ...toPerson(suggestion), source: suggestion.source })
+            }
           />
-          <ActionTile
-            icon="star-outline"
-            label={t('guests.fromFavourites')}
-            onPress={() => setIsPickerOpen(true)}
-          />
-          <ActionTile
-            icon="person-add-outline"
-            label={t('guests.addManually')}
-            onPress={() => setGuestSheet({ guest: {} })}
-          />
-        </View>
+          <View style={layout.tileRow}>
+            <ActionTile
+              ref={ref}
+              icon="people-outline"
+              label={t('guests.fromContacts')}
+              onPress={importContact}
+            />
+            <ActionTile
+              icon="star-outline"
+              label={t('guests.fromFavourites')}
+              onPress={() => setIsPickerOpen(true)}
+            />
+            <ActionTile
+              icon="person-add-outline"
+              label={t('guests.addManually')}
+              onPress={() => setGuestSheet({ guest: {} })}
+            />
+          </View>
+        </FieldAnchor>
       </Card>
       {guestSheet && <GuestSheet {...guestSheet} onClose={() => setGuestSheet(null)} />}
       {isPickerOpen && <GuestPickerSheet onClose={() => setIsPickerOpen(false)} />}

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { TextField } from '@/components/ui/TextField';
+import { useDeferredKeyboardDismiss } from '@/hooks/useDeferredKeyboardDismiss';
 import { useFieldOptions } from '@/hooks/useFieldOptions';
 import { setFieldValue, useReceiptFormContext } from '@/hooks/useReceiptForm';
 import type { FavouriteValues } from '@/schemas/favouriteSchema';
@@ -13,11 +13,13 @@ import type { FavouriteValues } from '@/schemas/favouriteSchema';
 import { AutocompleteField } from './AutocompleteField';
 import { FavouritePicker } from './FavouritePicker';
 import { FavouriteToggle } from './FavouriteToggle';
+import { FieldAnchor } from './FieldAnchor';
 
 export function PlaceSection(): ReactElement {
   const { t } = useTranslation();
   const form = useReceiptFormContext();
   const getFieldOptions = useFieldOptions();
+  const dismissKeyboard = useDeferredKeyboardDismiss();
   const [name, address, isToggled] = useWatch({
     control: form.control,
     name: ['placeName', 'placeAddress', 'favouriteToggles.place'],
@@ -26,7 +28,7 @@ export function PlaceSection(): ReactElement {
   function fillPlace({ label, detail }: FavouriteValues): void {
     setFieldValue(form, 'placeName', label);
     setFieldValue(form, 'placeAddress', detail);
-    Keyboard.dismiss();
+    dismissKeyboard();
   }
 
   return (
@@ -36,22 +38,26 @@ export function PlaceSection(): ReactElement {
         trailing={<FavouritePicker kind="place" onSelect={fillPlace} />}
       />
       <Card>
-        <AutocompleteField
-          {...getFieldOptions('placeName')}
-          form={form}
-          name="placeName"
-          suggestionScope={{ kind: 'place', receiptId: form.getValues('id') }}
-          onSelect={fillPlace}
-          returnKeyType="next"
-          onSubmitEditing={() => form.setFocus('placeAddress')}
-        />
-        <TextField
-          {...getFieldOptions('placeAddress')}
-          form={form}
-          name="placeAddress"
-          returnKeyType="next"
-          onSubmitEditing={() => form.setFocus('occasion')}
-        />
+        <FieldAnchor fields={['placeName']}>
+          <AutocompleteField
+            {...getFieldOptions('placeName')}
+            form={form}
+            name="placeName"
+            suggestionScope={{ kind: 'place', receiptId: form.getValues('id') }}
+            onSelect={fillPlace}
+            returnKeyType="next"
+            onSubmitEditing={() => form.setFocus('placeAddress')}
+          />
+        </FieldAnchor>
+        <FieldAnchor fields={['placeAddress']}>
+          <TextField
+            {...getFieldOptions('placeAddress')}
+            form={form}
+            name="placeAddress"
+            returnKeyType="next"
+            onSubmitEditing={() => form.setFocus('occasion')}
+          />
+        </FieldAnchor>
         {name !== '' && (
           <FavouriteToggle
             input={{ kind: 'place', label: name, detail: address }}

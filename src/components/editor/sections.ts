@@ -1,7 +1,7 @@
 import type { CheckedField } from '@/schemas/receiptSchema';
 
 export const SECTIONS = ['bill', 'place', 'occasion', 'participants', 'amount'] as const;
-export type Section = (typeof SECTIONS)[number];
+type Section = (typeof SECTIONS)[number];
 
 export const SECTION_BY_FIELD: Record<CheckedField, Section> = {
   billPhotoUri: 'bill',

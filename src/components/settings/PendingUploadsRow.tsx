@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
-import { showToast } from '@/components/ui/Toast';
 import { clearUploadDelays, countPendingUploads } from '@/database/dispatchRepository';
 import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/providers/ServicesProvider';
+import { showToast } from '@/stores/toastStore';
 
 export function PendingUploadsRow({ isLinked }: { isLinked: boolean }): ReactElement {
   const { t } = useTranslation();

@@ -9,7 +9,6 @@ import { colors, sizes, spacing } from '@/styles/theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { ToastHost } from './Toast';
 
 interface DarkScreenProps {
   title: string;
@@ -40,8 +39,6 @@ export function DarkScreen({ title, action, children }: DarkScreenProps): ReactE
         <View style={styles.action}>{action}</View>
       </View>
       {children}
-      {/* On iOS a modal screen covers the app's ToastHost. The latest host gets the toasts. */}
-      <ToastHost />
     </View>
   );
 }

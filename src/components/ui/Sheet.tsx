@@ -45,12 +45,14 @@ export function Sheet({ title, isHeaderHidden, onClose, children }: SheetProps):
     return () => removeSheet(id);
   }, [id, addSheet, removeSheet]);
 
+  // False in the first render, because the entering animation keeps applying its first props.
+  const isCovered = openIds.slice(0, -1).includes(id);
   const bottomInset = isWide ? 0 : insets.bottom;
   return (
     <Portal>
       <Animated.View
         key={id}
-        aria-hidden={openIds.at(-1) !== id}
+        aria-hidden={isCovered}
         entering={FadeIn.duration(ANIMATION_DURATION_MS)}
         exiting={FadeOut.duration(ANIMATION_DURATION_MS)}
         style={[StyleSheet.absoluteFill, styles.backdrop]}

@@ -7,7 +7,7 @@ import {
 } from 'react-hook-form';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
-import { useFocusStore } from '@/stores/focusStore';
+import { setLastFocusedField } from '@/stores/lastFocusedFieldStore';
 import { colors, MAX_FONT_SCALE } from '@/styles/theme';
 
 import { AppText } from './AppText';
@@ -58,7 +58,7 @@ export function TextField<Values extends FieldValues>({
   function changeFocus(hasFocus: boolean): void {
     setIsFocused(hasFocus);
     onFocusChange?.(hasFocus);
-    if (hasFocus) useFocusStore.setState({ lastFocusedName: name });
+    if (hasFocus) setLastFocusedField(name);
     // A field that is merely empty gets its message on submit.
     else if (form.getValues(name) && !invalid) void form.trigger(name);
   }
@@ -87,8 +87,6 @@ export function TextField<Values extends FieldValues>({
           onFocus={() => changeFocus(true)}
           onBlur={() => changeFocus(false)}
           submitBehavior={inputProps.returnKeyType === 'next' ? 'submit' : 'blurAndSubmit'}
-          // The older equivalent of submitBehavior, for renderers that do not know that prop.
-          blurOnSubmit
           placeholderTextColor={colors.mutedText}
           cursorColor={colors.focusBorder}
           maxFontSizeMultiplier={MAX_FONT_SCALE}

@@ -1,45 +1,34 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useSheetStore } from '@/stores/sheetStore';
+import { clearToasts, popToast, useVisibleToast } from '@/stores/toastStore';
 import { layout } from '@/styles/layout';
 import { ANIMATION_DURATION_MS, colors, radii, sizes, spacing } from '@/styles/theme';
 
 import { AppText } from './AppText';
-import { type Action, LinkButton } from './LinkButton';
+import { LinkButton } from './LinkButton';
 
 const VISIBILITY_MS = 4_000;
 const VISIBILITY_WITH_ACTION_MS = 8_000;
 /** Clears the tab bar and the bottom bars. */
 const BOTTOM_OFFSET = 116;
 
-interface ToastContent {
-  message: string;
-  action?: Action;
-}
+// The library keeps a hidden toast mounted, where a screen reader could still reach its action.
+function ToastBar(): ReactElement | null {
+  const toast = useVisibleToast();
+  useAnnouncement(toast?.message ?? null);
+  if (!toast) return null;
 
-/** At the bottom a toast would cover a sheet's fields, so it is at the top while one is open. */
-export function showToast(message: string, action?: Action): void {
-  Toast.show({
-    props: { message, action } satisfies ToastContent,
-    position: useSheetStore.getState().openIds.length > 0 ? 'top' : 'bottom',
-    visibilityTime: action ? VISIBILITY_WITH_ACTION_MS : VISIBILITY_MS,
-  });
-}
-
-export function hideToast(): void {
-  Toast.hide();
-}
-
-function ToastBar({ message, action }: ToastContent): ReactElement {
-  useAnnouncement(message);
+  const { message, action } = toast;
 
   function runAction(): void {
-    hideToast();
+    popToast();
     action?.onPress();
   }
 
@@ -53,14 +42,25 @@ function ToastBar({ message, action }: ToastContent): ReactElement {
   );
 }
 
-// The library keeps a hidden toast mounted, where a screen reader could still reach its action.
-const TOAST_CONFIG: ToastConfig = {
-  bar: ({ isVisible, props }) => isVisible && <ToastBar {...(props as ToastContent)} />,
-};
+const TOAST_CONFIG: ToastConfig = { bar: () => <ToastBar /> };
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const toast = useVisibleToast();
+  const hasOpenSheet = useSheetStore(({ openIds }) => openIds.length > 0);
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
+  // At the bottom it would cover the sheet or, on Android, be behind the keyboard.
+  const position = hasOpenSheet || isKeyboardVisible ? 'top' : 'bottom';
+
+  useEffect(() => {
+    if (!toast) return;
+    Toast.show({
+      position,
+      visibilityTime: toast.action ? VISIBILITY_WITH_ACTION_MS : VISIBILITY_MS,
+      onHide: clearToasts,
+    });
+  }, [toast, position]);
   return (
     <Toast
       config={TOAST_CONFIG}

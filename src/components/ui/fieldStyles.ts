@@ -27,8 +27,5 @@ export const fieldStyles = StyleSheet.create({
     color: colors.text,
     fontFamily: fonts.regular,
     fontSize: typography.body.fontSize,
-    // The box shows the focus.
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
 });

@@ -1,0 +1,31 @@
+import { createContext, type ReactElement, type ReactNode, use } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { CheckedField } from '@/schemas/receiptSchema';
+import { spacing } from '@/styles/theme';
+
+/** The view of each checked field in the editor's scroll view. */
+export const FieldViewsContext = createContext<Map<CheckedField, View | null> | null>(null);
+
+interface FieldAnchorProps {
+  fields: CheckedField[];
+  children: ReactNode;
+}
+
+/** Marks the position to which a failed check scrolls for each of `fields`. */
+export function FieldAnchor({ fields, children }: FieldAnchorProps): ReactElement {
+  const fieldViews = use(FieldViewsContext);
+
+  return (
+    <View
+      ref={(view) => fields.forEach((field) => fieldViews?.set(field, view))}
+      style={styles.anchor}
+    >
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  anchor: { gap: spacing.md },
+});
