@@ -5,8 +5,8 @@ import { saveFavourite } from '@/database/favouriteRepository';
 import { saveReceipt } from '@/database/receiptRepository';
 import { FAVOURITE_KINDS, type FavouriteKind, type Receipt } from '@/interfaces/models';
 import type { FavouriteValues } from '@/schemas/favouriteSchema';
-import { applyChanges, buildDraft } from '@/services/drafts';
-import { buildFavourite } from '@/services/favourites';
+import { buildFavourite } from '@/services/favourites/favourites';
+import { applyChanges, buildDraft } from '@/services/receipts/drafts';
 import type { ServiceContext } from '@/services/serviceContext';
 import { toPerson } from '@/utils/participants';
 

@@ -2,12 +2,12 @@ import { subDays } from 'date-fns/subDays';
 
 import { saveFavourite } from '@/database/favouriteRepository';
 import type { FavouriteKind, Guest, ReceiptStatus } from '@/interfaces/models';
-import { recordDispatchResult, startDispatch } from '@/services/dispatches';
-import { createDraft, saveEntry } from '@/services/drafts';
-import { buildFavourite } from '@/services/favourites';
-import { attachPhoto } from '@/services/photos';
+import { attachPhoto } from '@/services/bill/photos';
+import { buildFavourite } from '@/services/favourites/favourites';
+import { createDraft, saveEntry } from '@/services/receipts/drafts';
+import { signReceipt } from '@/services/receipts/signing';
+import { recordDispatchResult, startDispatch } from '@/services/sending/dispatches';
 import type { ServiceContext } from '@/services/serviceContext';
-import { signReceipt } from '@/services/signing';
 import { toCalendarDate } from '@/utils/calendarDate';
 import { buildSignatureSvg } from '@/utils/signature';
 

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { useCreateReceipt } from '@/hooks/useCreateReceipt';
+import { useCreateReceipt } from '@/hooks/receipts/useCreateReceipt';
 import { layout } from '@/styles/layout';
 import { colors, radii, spacing } from '@/styles/theme';
 

@@ -6,10 +6,10 @@ import { CaptureView } from '@/components/camera/CaptureView';
 import { PhotoPreview } from '@/components/camera/PhotoPreview';
 import { DarkScreen } from '@/components/ui/DarkScreen';
 import { IconButton } from '@/components/ui/IconButton';
-import { useAttachPhoto, usePickLibraryPhoto } from '@/hooks/useBillPhoto';
-import { useCameraPermission } from '@/hooks/useCameraPermission';
+import { useAttachPhoto, usePickLibraryPhoto } from '@/hooks/bill/useBillPhoto';
+import { useCameraPermission } from '@/hooks/bill/useCameraPermission';
 import type { ScreenProps } from '@/navigation/routes';
-import type { PhotoSource } from '@/services/photos';
+import type { PhotoSource } from '@/services/bill/photos';
 
 export function CameraScreen({ route, navigation }: ScreenProps<'Camera'>): ReactElement {
   const { t } = useTranslation();

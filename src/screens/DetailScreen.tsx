@@ -20,12 +20,12 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ScreenLoader } from '@/components/ui/ScreenLoader';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { StackHeader } from '@/components/ui/StackHeader';
-import { useBreakpoints } from '@/hooks/useBreakpoints';
-import { useFormat } from '@/hooks/useFormat';
-import { useReceiptDispatch } from '@/hooks/useReceiptDispatch';
+import { useReceiptDispatch } from '@/hooks/sending/useReceiptDispatch';
+import { useBreakpoints } from '@/hooks/ui/useBreakpoints';
+import { useFormat } from '@/hooks/ui/useFormat';
 import type { ScreenProps } from '@/navigation/routes';
 import { useServices } from '@/providers/ServicesProvider';
-import { findReceiptDetail, type ReceiptDetail } from '@/services/receiptDetail';
+import { findReceiptDetail, type ReceiptDetail } from '@/services/receipts/receiptDetail';
 import { layout } from '@/styles/layout';
 import { spacing } from '@/styles/theme';
 

@@ -10,7 +10,7 @@ import { PagedList } from '@/components/ui/PagedList';
 import { SearchField } from '@/components/ui/SearchField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TabHeader } from '@/components/ui/TabHeader';
-import { useDeleteFavourite, useFavouriteList } from '@/hooks/useFavourites';
+import { useDeleteFavourite, useFavouriteList } from '@/hooks/favourites/useFavourites';
 import { type Favourite, FAVOURITE_KINDS, type FavouriteKind } from '@/interfaces/models';
 import { layout } from '@/styles/layout';
 

@@ -10,7 +10,7 @@ import { Logo } from '@/components/ui/Logo';
 import { PagedList } from '@/components/ui/PagedList';
 import { SearchField } from '@/components/ui/SearchField';
 import { TabHeader } from '@/components/ui/TabHeader';
-import { useReceiptList } from '@/hooks/useReceiptList';
+import { useReceiptList } from '@/hooks/receipts/useReceiptList';
 import { useReceiptFilterStore } from '@/stores/receiptFilterStore';
 import { layout } from '@/styles/layout';
 

@@ -8,12 +8,12 @@ import { SigningSummary } from '@/components/signature/SigningSummary';
 import { ScreenLoader } from '@/components/ui/ScreenLoader';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { getReceipt } from '@/database/receiptRepository';
-import { useBreakpoints } from '@/hooks/useBreakpoints';
-import { useSignReceipt } from '@/hooks/useSignReceipt';
+import { useSignReceipt } from '@/hooks/receipts/useSignReceipt';
+import { useBreakpoints } from '@/hooks/ui/useBreakpoints';
 import type { Receipt } from '@/interfaces/models';
 import type { ScreenProps } from '@/navigation/routes';
 import { useServices } from '@/providers/ServicesProvider';
-import { suggestSigningCity } from '@/services/signing';
+import { suggestSigningCity } from '@/services/receipts/signing';
 
 function SignatureContent({ receipt }: { receipt: Receipt }): ReactElement {
   const { t } = useTranslation();

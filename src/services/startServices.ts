@@ -5,12 +5,12 @@ import { listBlankDraftIds } from '@/database/receiptRepository';
 import type { Adapters } from '@/interfaces/adapters';
 import { memoizeSuccess } from '@/utils/memoizeSuccess';
 
-import { discardUntouchedDraft } from './drafts';
-import { deleteOrphanedToken } from './dropboxAccount';
-import { recoverPendingPhoto } from './photos';
-import { deleteUnreferencedFiles } from './receiptFiles';
+import { recoverPendingPhoto } from './bill/photos';
+import { deleteUnreferencedFiles } from './files/receiptFiles';
+import { discardUntouchedDraft } from './receipts/drafts';
+import { deleteOrphanedToken } from './sending/dropboxAccount';
+import { createUploadQueue } from './sending/uploadQueue';
 import type { ServiceContext, Services } from './serviceContext';
-import { createUploadQueue } from './uploadQueue';
 
 async function discardUntouchedDrafts(context: ServiceContext): Promise<void> {
   for (const receiptId of await context.database.read(listBlankDraftIds)) {

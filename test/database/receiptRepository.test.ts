@@ -1,7 +1,7 @@
 import { assert, asyncProperty, constantFrom, nat, string } from 'fast-check';
 
 import { RECEIPT_PAGE_SIZE } from '@/database/receiptRepository';
-import { createDraft, saveEntry } from '@/services/drafts';
+import { createDraft, saveEntry } from '@/services/receipts/drafts';
 
 import { buildEntry, buildGuest } from '../support/builders';
 import {

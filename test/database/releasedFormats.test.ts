@@ -3,9 +3,9 @@ import { readFileSync } from 'node:fs';
 import { MIGRATIONS } from '@/database/migrations';
 import { getSettings } from '@/database/settingsRepository';
 import { FAVOURITE_KINDS } from '@/interfaces/models';
-import { signReceipt } from '@/services/signing';
+import { findSuggestions } from '@/services/favourites/suggestions';
+import { signReceipt } from '@/services/receipts/signing';
 import { startServices } from '@/services/startServices';
-import { findSuggestions } from '@/services/suggestions';
 
 import { SIGNATURE } from '../support/builders';
 import { createFakeAdapters } from '../support/fakeAdapters';

@@ -1,5 +1,5 @@
 import { listFailingFields, receiptSchema } from '@/schemas/receiptSchema';
-import { buildDraft } from '@/services/drafts';
+import { buildDraft } from '@/services/receipts/drafts';
 
 import { buildEntry, buildGuest, buildGuests } from '../support/builders';
 

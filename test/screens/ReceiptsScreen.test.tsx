@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 
 import { RECEIPT_PAGE_SIZE } from '@/database/receiptRepository';
-import { startDispatch } from '@/services/dispatches';
+import { startDispatch } from '@/services/sending/dispatches';
 
 import {
   getButton,

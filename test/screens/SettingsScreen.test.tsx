@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { startDispatch } from '@/services/dispatches';
+import { startDispatch } from '@/services/sending/dispatches';
 
 import { pressButtons, pressTab, renderApp } from '../support/renderApp';
 import {

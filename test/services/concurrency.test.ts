@@ -1,7 +1,7 @@
-import { startDispatch } from '@/services/dispatches';
-import { saveEntry } from '@/services/drafts';
-import { linkDropbox } from '@/services/dropboxAccount';
-import { signReceipt } from '@/services/signing';
+import { saveEntry } from '@/services/receipts/drafts';
+import { signReceipt } from '@/services/receipts/signing';
+import { startDispatch } from '@/services/sending/dispatches';
+import { linkDropbox } from '@/services/sending/dropboxAccount';
 
 import { buildEntry, SIGNATURE } from '../support/builders';
 import {

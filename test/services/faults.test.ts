@@ -1,9 +1,9 @@
-import { deleteReceipt } from '@/services/deleteReceipt';
-import { startDispatch } from '@/services/dispatches';
-import { saveEntry } from '@/services/drafts';
-import { attachPhoto } from '@/services/photos';
-import { revertReceiptToDraft } from '@/services/revertReceipt';
-import { signReceipt } from '@/services/signing';
+import { attachPhoto } from '@/services/bill/photos';
+import { deleteReceipt } from '@/services/receipts/deleteReceipt';
+import { saveEntry } from '@/services/receipts/drafts';
+import { revertReceiptToDraft } from '@/services/receipts/revertReceipt';
+import { signReceipt } from '@/services/receipts/signing';
+import { startDispatch } from '@/services/sending/dispatches';
 
 import { buildEntry, SIGNATURE } from '../support/builders';
 import {

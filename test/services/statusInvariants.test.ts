@@ -1,14 +1,14 @@
 import { array, assert, asyncProperty, constantFrom } from 'fast-check';
 
 import { listFailingFields } from '@/schemas/receiptSchema';
-import { deleteReceipt } from '@/services/deleteReceipt';
-import { saveEntry } from '@/services/drafts';
-import { linkDropbox } from '@/services/dropboxAccount';
-import { confirmHandover } from '@/services/handover';
-import { attachPhoto } from '@/services/photos';
-import { revertReceiptToDraft } from '@/services/revertReceipt';
-import { sendReceipt } from '@/services/sendReceipt';
-import { signReceipt } from '@/services/signing';
+import { attachPhoto } from '@/services/bill/photos';
+import { deleteReceipt } from '@/services/receipts/deleteReceipt';
+import { saveEntry } from '@/services/receipts/drafts';
+import { revertReceiptToDraft } from '@/services/receipts/revertReceipt';
+import { signReceipt } from '@/services/receipts/signing';
+import { linkDropbox } from '@/services/sending/dropboxAccount';
+import { confirmHandover } from '@/services/sending/handover';
+import { sendReceipt } from '@/services/sending/sendReceipt';
 
 import { buildEntry, PHOTO, SIGNATURE } from '../support/builders';
 import {

@@ -2,10 +2,10 @@ import { listDispatches } from '@/database/dispatchRepository';
 import { listFavourites, saveFavourite } from '@/database/favouriteRepository';
 import { findReceipt, listReceipts } from '@/database/receiptRepository';
 import { updateSettings } from '@/database/settingsRepository';
-import { createDraft, saveEntry } from '@/services/drafts';
-import { buildFavourite } from '@/services/favourites';
-import { attachPhoto } from '@/services/photos';
-import { signReceipt } from '@/services/signing';
+import { attachPhoto } from '@/services/bill/photos';
+import { buildFavourite } from '@/services/favourites/favourites';
+import { createDraft, saveEntry } from '@/services/receipts/drafts';
+import { signReceipt } from '@/services/receipts/signing';
 import { startServices } from '@/services/startServices';
 
 import { buildEntry, PHOTO, SIGNATURE } from './builders';

@@ -9,7 +9,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useAction } from '@/hooks/useAction';
 import type { CameraHandle } from '@/interfaces/capture';
 import { useServices } from '@/providers/ServicesProvider';
-import type { PhotoSource } from '@/services/photos';
+import type { PhotoSource } from '@/services/bill/photos';
 import { layout } from '@/styles/layout';
 import { colors, radii, spacing } from '@/styles/theme';
 

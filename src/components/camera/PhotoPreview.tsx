@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
-import type { PhotoSource } from '@/services/photos';
+import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
+import type { PhotoSource } from '@/services/bill/photos';
 import { layout } from '@/styles/layout';
 import { spacing } from '@/styles/theme';
 

@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import type { ReceiptDispatch } from '@/hooks/useReceiptDispatch';
+import type { ReceiptDispatch } from '@/hooks/sending/useReceiptDispatch';
 import type { Dispatch } from '@/interfaces/models';
 import { layout } from '@/styles/layout';
 

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
+import { useLinkDropbox } from '@/hooks/sending/useDropbox';
+import type { ReceiptDispatch } from '@/hooks/sending/useReceiptDispatch';
 import { useAction } from '@/hooks/useAction';
-import { useLinkDropbox } from '@/hooks/useDropbox';
-import type { ReceiptDispatch } from '@/hooks/useReceiptDispatch';
-import { confirmHandover } from '@/services/handover';
+import { confirmHandover } from '@/services/sending/handover';
 
 export function DispatchPromptSheet({
   prompt,

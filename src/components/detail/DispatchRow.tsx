@@ -8,9 +8,9 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Badge, type BadgeAppearance } from '@/components/ui/Badge';
 import type { IconName } from '@/components/ui/Icon';
 import { type Action, LinkButton } from '@/components/ui/LinkButton';
-import { useDispatchProgress } from '@/hooks/useDispatchProgress';
-import { useFormat } from '@/hooks/useFormat';
-import type { ReceiptDispatch } from '@/hooks/useReceiptDispatch';
+import { useDispatchProgress } from '@/hooks/sending/useDispatchProgress';
+import type { ReceiptDispatch } from '@/hooks/sending/useReceiptDispatch';
+import { useFormat } from '@/hooks/ui/useFormat';
 import type { Dispatch, DispatchChannel } from '@/interfaces/models';
 import { spacing } from '@/styles/theme';
 

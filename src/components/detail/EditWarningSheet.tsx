@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { useAction } from '@/hooks/useAction';
-import { revertReceiptToDraft } from '@/services/revertReceipt';
+import { revertReceiptToDraft } from '@/services/receipts/revertReceipt';
 
 interface EditWarningSheetProps {
   receiptId: string;

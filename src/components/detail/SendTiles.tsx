@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ActionTile } from '@/components/ui/ActionTile';
-import type { ReceiptDispatch } from '@/hooks/useReceiptDispatch';
+import type { ReceiptDispatch } from '@/hooks/sending/useReceiptDispatch';
 import { useServices } from '@/providers/ServicesProvider';
 import { layout } from '@/styles/layout';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { TextField, type TextFieldOptions } from '@/components/ui/TextField';
-import { useReceiptFormContext } from '@/hooks/useReceiptForm';
+import { useReceiptFormContext } from '@/hooks/editor/useReceiptForm';
 import { MAX_COMPACT_FONT_SCALE, typography } from '@/styles/theme';
 
 interface AmountFieldProps extends TextFieldOptions {

@@ -3,7 +3,7 @@ import { type FieldValues, useWatch } from 'react-hook-form';
 
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 import type { Suggestion } from '@/interfaces/models';
-import type { SuggestionRequest } from '@/services/suggestions';
+import type { SuggestionRequest } from '@/services/favourites/suggestions';
 import { useWasFocusedLast } from '@/stores/lastFocusedFieldStore';
 
 import { SuggestionChips } from './SuggestionChips';

@@ -14,9 +14,9 @@ import { LinkButton } from '@/components/ui/LinkButton';
 import { Notice } from '@/components/ui/Notice';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Touchable } from '@/components/ui/Touchable';
-import { useAttachPhoto, useBillPhoto, usePickLibraryPhoto } from '@/hooks/useBillPhoto';
-import { useBreakpoints } from '@/hooks/useBreakpoints';
-import { useReceiptFormContext } from '@/hooks/useReceiptForm';
+import { useAttachPhoto, useBillPhoto, usePickLibraryPhoto } from '@/hooks/bill/useBillPhoto';
+import { useReceiptFormContext } from '@/hooks/editor/useReceiptForm';
+import { useBreakpoints } from '@/hooks/ui/useBreakpoints';
 import { layout } from '@/styles/layout';
 import { colors, radii, spacing } from '@/styles/theme';
 

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { useBreakpoints } from '@/hooks/useBreakpoints';
-import { useCheckAndSign } from '@/hooks/useCheckAndSign';
-import { useReceiptFormContext } from '@/hooks/useReceiptForm';
+import { useCheckAndSign } from '@/hooks/editor/useCheckAndSign';
+import { useReceiptFormContext } from '@/hooks/editor/useReceiptForm';
+import { useBreakpoints } from '@/hooks/ui/useBreakpoints';
 import type { CheckedField } from '@/schemas/receiptSchema';
 import { layout } from '@/styles/layout';
 import { spacing } from '@/styles/theme';

@@ -9,7 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/ui/AppText';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
-import { type ReceiptFormValues, useReceiptFormContext } from '@/hooks/useReceiptForm';
+import { type ReceiptFormValues, useReceiptFormContext } from '@/hooks/editor/useReceiptForm';
 import { listFailingFields } from '@/schemas/receiptSchema';
 import { useWasFocusedLast } from '@/stores/lastFocusedFieldStore';
 import { layout } from '@/styles/layout';

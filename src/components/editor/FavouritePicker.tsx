@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FavouriteRow } from '@/components/favourites/FavouriteRow';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { Sheet } from '@/components/ui/Sheet';
-import { useCountFavouriteUse } from '@/hooks/useFavourites';
+import { useCountFavouriteUse } from '@/hooks/favourites/useFavourites';
 import type { Favourite } from '@/interfaces/models';
 
 import { FavouriteSearch } from './FavouriteSearch';

@@ -6,7 +6,7 @@ import { FavouritesEmptyState } from '@/components/favourites/FavouritesEmptySta
 import { Divider } from '@/components/ui/Divider';
 import { PagedList } from '@/components/ui/PagedList';
 import { SearchField } from '@/components/ui/SearchField';
-import { useFavouriteList } from '@/hooks/useFavourites';
+import { useFavouriteList } from '@/hooks/favourites/useFavourites';
 import type { Favourite, FavouriteKind } from '@/interfaces/models';
 import { layout } from '@/styles/layout';
 import { spacing } from '@/styles/theme';

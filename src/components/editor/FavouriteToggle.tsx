@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { SwitchRow, type SwitchRowProps } from '@/components/ui/SwitchRow';
-import { useIsFavourite } from '@/hooks/useFavourites';
+import { useIsFavourite } from '@/hooks/favourites/useFavourites';
 import type { FavouriteInput } from '@/interfaces/models';
 import { layout } from '@/styles/layout';
 

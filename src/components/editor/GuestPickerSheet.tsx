@@ -8,9 +8,9 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetFooter } from '@/components/ui/SheetFooter';
-import { useCountFavouriteUse } from '@/hooks/useFavourites';
-import { useGuestActions } from '@/hooks/useGuestActions';
-import { useReceiptFormContext } from '@/hooks/useReceiptForm';
+import { useGuestActions } from '@/hooks/editor/useGuestActions';
+import { useReceiptFormContext } from '@/hooks/editor/useReceiptForm';
+import { useCountFavouriteUse } from '@/hooks/favourites/useFavourites';
 import type { Favourite } from '@/interfaces/models';
 import { includesPerson, listParticipants, toPerson } from '@/utils/participants';
 

@@ -5,9 +5,9 @@ import type { ScrollView } from 'react-native';
 
 import { FormSheet } from '@/components/ui/FormSheet';
 import { Notice } from '@/components/ui/Notice';
-import { useFieldOptions } from '@/hooks/useFieldOptions';
-import { useGuestForm } from '@/hooks/useGuestForm';
-import { useReceiptFormContext } from '@/hooks/useReceiptForm';
+import { useGuestForm } from '@/hooks/editor/useGuestForm';
+import { useReceiptFormContext } from '@/hooks/editor/useReceiptForm';
+import { useFieldOptions } from '@/hooks/ui/useFieldOptions';
 import type { Guest, Suggestion } from '@/interfaces/models';
 import { useServices } from '@/providers/ServicesProvider';
 import { buildPersonKey, listParticipants } from '@/utils/participants';

@@ -6,7 +6,7 @@ import { EntrySheet } from '@/components/favourites/EntrySheet';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
-import { setFieldValue, useReceiptFormContext } from '@/hooks/useReceiptForm';
+import { setFieldValue, useReceiptFormContext } from '@/hooks/editor/useReceiptForm';
 import type { FavouriteValues } from '@/schemas/favouriteSchema';
 import type { ValidationKey } from '@/schemas/fields';
 import { includesPerson, toPerson } from '@/utils/participants';

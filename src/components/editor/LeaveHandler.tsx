@@ -3,11 +3,11 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DiscardSheet } from '@/components/ui/DiscardSheet';
+import type { Autosave } from '@/hooks/editor/useAutosave';
+import { useReceiptFormContext } from '@/hooks/editor/useReceiptForm';
 import { useAction } from '@/hooks/useAction';
-import type { Autosave } from '@/hooks/useAutosave';
-import { useReceiptFormContext } from '@/hooks/useReceiptForm';
-import { discardUntouchedDraft } from '@/services/drafts';
-import { saveReusableValues } from '@/services/favourites';
+import { saveReusableValues } from '@/services/favourites/favourites';
+import { discardUntouchedDraft } from '@/services/receipts/drafts';
 import type { ServiceContext } from '@/services/serviceContext';
 import { clearToasts, showToast } from '@/stores/toastStore';
 

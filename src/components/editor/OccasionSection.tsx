@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { useDeferredKeyboardDismiss } from '@/hooks/useDeferredKeyboardDismiss';
-import { useFieldOptions } from '@/hooks/useFieldOptions';
-import { setFieldValue, useReceiptFormContext } from '@/hooks/useReceiptForm';
+import { setFieldValue, useReceiptFormContext } from '@/hooks/editor/useReceiptForm';
+import { useDeferredKeyboardDismiss } from '@/hooks/ui/useDeferredKeyboardDismiss';
+import { useFieldOptions } from '@/hooks/ui/useFieldOptions';
 import type { FavouriteValues } from '@/schemas/favouriteSchema';
 import { isGenericOccasion } from '@/utils/hints';
 

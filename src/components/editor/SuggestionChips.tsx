@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ChipRow } from '@/components/ui/ChipRow';
 import type { IconName } from '@/components/ui/Icon';
-import { type SuggestionProps, useSuggestions } from '@/hooks/useSuggestions';
+import { type SuggestionProps, useSuggestions } from '@/hooks/favourites/useSuggestions';
 import type { Suggestion, SuggestionKind } from '@/interfaces/models';
-import { buildSuggestionKey } from '@/services/suggestions';
+import { buildSuggestionKey } from '@/services/favourites/suggestions';
 
 const MAX_LABEL_LENGTH = 48;
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Divider } from '@/components/ui/Divider';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
-import { type SuggestionProps, useSuggestions } from '@/hooks/useSuggestions';
+import { type SuggestionProps, useSuggestions } from '@/hooks/favourites/useSuggestions';
 import { spacing } from '@/styles/theme';
 
 export function SuggestionList(props: SuggestionProps): ReactElement | null {

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { FormSheet } from '@/components/ui/FormSheet';
 import type { Action } from '@/components/ui/LinkButton';
 import { TextField } from '@/components/ui/TextField';
+import { type FieldType, useFieldOptions } from '@/hooks/ui/useFieldOptions';
 import { useAction } from '@/hooks/useAction';
-import { type FieldType, useFieldOptions } from '@/hooks/useFieldOptions';
 import { favouriteSchemas, type FavouriteValues } from '@/schemas/favouriteSchema';
 import type { ValidationKey } from '@/schemas/fields';
 

@@ -6,7 +6,7 @@ import type { Favourite, FavouriteKind } from '@/interfaces/models';
 import { useServices } from '@/providers/ServicesProvider';
 import type { FavouriteValues } from '@/schemas/favouriteSchema';
 import type { ValidationKey } from '@/schemas/fields';
-import { buildFavourite } from '@/services/favourites';
+import { buildFavourite } from '@/services/favourites/favourites';
 
 import { EntrySheet } from './EntrySheet';
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { useAction } from '@/hooks/useAction';
-import { deleteReceipt } from '@/services/deleteReceipt';
+import { deleteReceipt } from '@/services/receipts/deleteReceipt';
 
 interface DeleteReceiptButtonProps {
   receiptId: string;

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Logo } from '@/components/ui/Logo';
-import { useBreakpoints } from '@/hooks/useBreakpoints';
-import { useCreateReceipt } from '@/hooks/useCreateReceipt';
+import { useCreateReceipt } from '@/hooks/receipts/useCreateReceipt';
+import { useBreakpoints } from '@/hooks/ui/useBreakpoints';
 import { colors, radii, spacing } from '@/styles/theme';
 
 export function NoReceipts(): ReactElement {

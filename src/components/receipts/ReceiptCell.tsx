@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { CardCell, type CellPosition } from '@/components/ui/CardCell';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { useFormat } from '@/hooks/useFormat';
+import { useFormat } from '@/hooks/ui/useFormat';
 import type { ReceiptSummary } from '@/interfaces/models';
 import { layout } from '@/styles/layout';
 

@@ -6,8 +6,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
-import { useBreakpoints } from '@/hooks/useBreakpoints';
-import { useFormat } from '@/hooks/useFormat';
+import { useBreakpoints } from '@/hooks/ui/useBreakpoints';
+import { useFormat } from '@/hooks/ui/useFormat';
 import { describeMissingFields } from '@/i18n/describeMissingFields';
 import type { ReceiptSummary } from '@/interfaces/models';
 import { listFailingFields } from '@/schemas/receiptSchema';

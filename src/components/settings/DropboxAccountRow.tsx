@@ -7,9 +7,9 @@ import { Button } from '@/components/ui/Button';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
+import { useLinkDropbox } from '@/hooks/sending/useDropbox';
 import { useAction } from '@/hooks/useAction';
-import { useLinkDropbox } from '@/hooks/useDropbox';
-import { type DropboxStatus, unlinkDropbox } from '@/services/dropboxAccount';
+import { type DropboxStatus, unlinkDropbox } from '@/services/sending/dropboxAccount';
 import { spacing } from '@/styles/theme';
 
 interface DropboxAccountRowProps {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/ui/Avatar';
 import { Divider } from '@/components/ui/Divider';
 import { ListRow } from '@/components/ui/ListRow';
-import { useDropboxStatus } from '@/hooks/useDropbox';
+import { useDropboxStatus } from '@/hooks/sending/useDropbox';
 import type { Settings } from '@/interfaces/models';
 
 import { DropboxAccountRow } from './DropboxAccountRow';

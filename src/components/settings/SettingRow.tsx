@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/ui/Avatar';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
-import { useFieldOptions } from '@/hooks/useFieldOptions';
+import { useFieldOptions } from '@/hooks/ui/useFieldOptions';
 import type { Settings } from '@/interfaces/models';
 import type { EditableSetting } from '@/schemas/settingsSchema';
 

@@ -8,8 +8,8 @@ import { AppText } from '@/components/ui/AppText';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { TextField } from '@/components/ui/TextField';
 import { updateSettings } from '@/database/settingsRepository';
+import { useFieldOptions } from '@/hooks/ui/useFieldOptions';
 import { useAction } from '@/hooks/useAction';
-import { useFieldOptions } from '@/hooks/useFieldOptions';
 import { type EditableSetting, settingSchemas } from '@/schemas/settingsSchema';
 
 interface SettingSheetProps {

@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Path, Svg } from 'react-native-svg';
 
 import { AppText } from '@/components/ui/AppText';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
 import { colors, radii, spacing } from '@/styles/theme';
 import {
   buildStrokePath,

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import type { Signing } from '@/hooks/useSignReceipt';
+import type { Signing } from '@/hooks/receipts/useSignReceipt';
 import { layout } from '@/styles/layout';
 import { spacing } from '@/styles/theme';
 import { type Drawing, isSignature } from '@/utils/signature';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { useFormat } from '@/hooks/useFormat';
+import { useFormat } from '@/hooks/ui/useFormat';
 import type { Receipt } from '@/interfaces/models';
 import { layout } from '@/styles/layout';
 import { spacing } from '@/styles/theme';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { useBreakpoints } from '@/hooks/useBreakpoints';
+import { useBreakpoints } from '@/hooks/ui/useBreakpoints';
 import { layout } from '@/styles/layout';
 import { type ColorName, colors, radii, sizes, spacing } from '@/styles/theme';
 

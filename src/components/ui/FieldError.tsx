@@ -3,7 +3,7 @@ import type { FieldError as FormError } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import type { ValidationKey } from '@/schemas/fields';
 import { layout } from '@/styles/layout';
 

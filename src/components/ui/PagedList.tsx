@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useMemo, useRef } from 'react';
 import type { ViewStyle } from 'react-native';
 
-import type { PagedQuery } from '@/hooks/pagedQuery';
+import type { PagedQuery } from '@/hooks/ui/pagedQuery';
 
 import { ListSkeleton } from './ListSkeleton';
 import { LoadError } from './LoadError';

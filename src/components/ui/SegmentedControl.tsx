@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
-import { useLayoutSize } from '@/hooks/useLayoutSize';
-import { useSlideStyle } from '@/hooks/useSlideStyle';
+import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
+import { useSlideStyle } from '@/hooks/ui/useSlideStyle';
 import { colors, radii, sizes } from '@/styles/theme';
 
 import { AppText } from './AppText';

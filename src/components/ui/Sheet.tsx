@@ -6,7 +6,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useBreakpoints } from '@/hooks/useBreakpoints';
+import { useBreakpoints } from '@/hooks/ui/useBreakpoints';
 import { useServices } from '@/providers/ServicesProvider';
 import { useSheetStore } from '@/stores/sheetStore';
 import { layout } from '@/styles/layout';

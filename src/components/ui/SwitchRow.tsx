@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
-import { useSlideStyle } from '@/hooks/useSlideStyle';
+import { useSlideStyle } from '@/hooks/ui/useSlideStyle';
 import { layout } from '@/styles/layout';
 import { colors, radii, sizes, spacing } from '@/styles/theme';
 

@@ -5,7 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { useSheetStore } from '@/stores/sheetStore';
 import { clearToasts, popToast, useVisibleToast } from '@/stores/toastStore';
 import { layout } from '@/styles/layout';
