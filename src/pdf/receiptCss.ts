@@ -38,7 +38,6 @@ td.role { width: 66pt; color: #555; }
   display: flex; align-items: flex-end; min-height: 62pt;
   margin-bottom: 4pt; padding-bottom: 3pt; border-bottom: 0.8pt solid #111;
 }
-.signature-line svg { width: 100%; height: 56pt; }
 .attachment { break-before: page; page-break-before: always; }
 .attachment img { display: block; max-width: 100%; max-height: 600pt; margin: 14pt auto 0; }
 `;

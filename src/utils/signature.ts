@@ -3,7 +3,7 @@ import maxBy from 'lodash/maxBy';
 import minBy from 'lodash/minBy';
 import round from 'lodash/round';
 
-import type { Point, Size } from '@/interfaces/geometry';
+import type { Point, Rect, Size } from '@/interfaces/geometry';
 import { colors } from '@/styles/theme';
 
 export type Stroke = Point[];
@@ -18,7 +18,15 @@ export const STROKE_WIDTH = 2.6;
 /** A stroke whose bounding box has a shorter diagonal is a dot. */
 const MIN_STROKE_EXTENT = 12;
 
-function getBounds(points: Point[]): Point & Size {
+/** The dot on an "i" is closer to the other strokes than this. */
+const MAX_DOT_DISTANCE = 40;
+
+/** In points on the PDF. */
+const PRINT_SIZE = { width: 200, height: 56 };
+const PRINT_STROKE_WIDTH = 1.3;
+const MAX_PRINT_SCALE = 1.2;
+
+function getBounds(points: Point[]): Rect {
   const x = minBy(points, 'x')?.x ?? 0;
   const y = minBy(points, 'y')?.y ?? 0;
   const right = maxBy(points, 'x')?.x ?? 0;
@@ -30,11 +38,14 @@ function formatNumbers(...values: number[]): string {
   return values.map((value) => round(value, 1)).join(' ');
 }
 
+function isLine(stroke: Stroke): boolean {
+  const { width, height } = getBounds(stroke);
+  return Math.hypot(width, height) >= MIN_STROKE_EXTENT;
+}
+
 /** Dots alone are not a signature. */
 export function isSignature(strokes: Stroke[]): boolean {
-  return strokes
-    .map(getBounds)
-    .some(({ width, height }) => Math.hypot(width, height) >= MIN_STROKE_EXTENT);
+  return strokes.some(isLine);
 }
 
 /** Smooths `stroke` with quadratic curves that end midway between consecutive points. */
@@ -74,14 +85,38 @@ export function extendStroke(
   return { canvasSize, strokes: [...strokes.slice(0, -1), stroke] };
 }
 
-/** Returns an SVG document that is cropped to `strokes`. */
+/** A dot far from all lines is an accidental touch. */
+function removeStrayDots(strokes: Stroke[]): Stroke[] {
+  const { x, y, width, height } = getBounds(strokes.filter(isLine).flat());
+  const getDistance = (point: Point): number =>
+    Math.hypot(point.x - clamp(point.x, x, x + width), point.y - clamp(point.y, y, y + height));
+  return strokes.filter((stroke) => stroke.some((point) => getDistance(point) <= MAX_DOT_DISTANCE));
+}
+
+/** Scales `strokes` into the bottom left corner of `PRINT_SIZE`. */
+function fitToPrintSize(strokes: Stroke[]): Stroke[] {
+  const bounds = getBounds(strokes.flat());
+  const margin = PRINT_STROKE_WIDTH;
+  const scale = Math.min(
+    (PRINT_SIZE.width - 2 * margin) / bounds.width,
+    (PRINT_SIZE.height - 2 * margin) / bounds.height,
+    MAX_PRINT_SCALE,
+  );
+  return strokes.map((stroke) =>
+    stroke.map(({ x, y }) => ({
+      x: margin + (x - bounds.x) * scale,
+      y: PRINT_SIZE.height - margin - (bounds.y + bounds.height - y) * scale,
+    })),
+  );
+}
+
+/** Returns an SVG document whose size and line width are the same for every signature. */
 export function buildSignatureSvg(strokes: Stroke[]): string {
-  const { x, y, width, height } = getBounds(strokes.flat());
-  const margin = STROKE_WIDTH;
-  const viewBox = formatNumbers(x - margin, y - margin, width + 2 * margin, height + 2 * margin);
+  const { width, height } = PRINT_SIZE;
+  const pathData = fitToPrintSize(removeStrayDots(strokes)).map(buildStrokePath).join('');
   return (
-    `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}" preserveAspectRatio="xMinYMax">` +
-    `<path d="${strokes.map(buildStrokePath).join('')}" fill="none" stroke="${colors.signatureInk}" ` +
-    `stroke-width="${STROKE_WIDTH}" stroke-linecap="round" stroke-linejoin="round"/></svg>`
+    `<svg xmlns="http://www.w3.org/2000/svg" width="${width}pt" height="${height}pt" viewBox="0 0 ${width} ${height}">` +
+    `<path d="${pathData}" fill="none" stroke="${colors.signatureInk}" ` +
+    `stroke-width="${PRINT_STROKE_WIDTH}" stroke-linecap="round" stroke-linejoin="round"/></svg>`
   );
 }

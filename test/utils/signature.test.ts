@@ -25,7 +25,31 @@ test('a stroke on a resized pad uses the coordinates of the first stroke', () =>
   expect(strokes[1]).toEqual([{ x: 400, y: 100 }]);
 });
 
-test('the SVG is cropped to the strokes', () => {
-  const { strokes } = drawLine({ x: 100, y: 50 }, { x: 200, y: 90 });
-  expect(buildSignatureSvg(strokes)).toContain('viewBox="97.4 47.4 105.2 45.2"');
+describe('buildSignatureSvg', () => {
+  const LINE = [
+    { x: 100, y: 80 },
+    { x: 300, y: 140 },
+  ];
+
+  test.each([
+    [70, 16],
+    [380, 180],
+  ])('gives a %d × %d signature a line of 1.3 pt', (width, height) => {
+    const svg = buildSignatureSvg([
+      [
+        { x: 0, y: 0 },
+        { x: width, y: height },
+      ],
+    ]);
+
+    expect(svg).toMatch(/width="200pt" height="56pt" viewBox="0 0 200 56".*stroke-width="1.3"/);
+  });
+
+  test("ignores a dot in the pad's corner", () => {
+    expect(buildSignatureSvg([LINE, [{ x: 395, y: 5 }]])).toBe(buildSignatureSvg([LINE]));
+  });
+
+  test('keeps a dot just above the lines', () => {
+    expect(buildSignatureSvg([LINE, [{ x: 150, y: 60 }]]).match(/M\d/g)).toHaveLength(2);
+  });
 });
