@@ -4,16 +4,22 @@ import { optionalTextSchema, toMessage } from './fields';
 
 /** Dropbox or its Windows client refuses these characters, emoji and a trailing dot. */
 const INVALID_PATH_PATTERN = /[<>:"|?*\u007f\ud800-\udfff]|\.(\/|$)/;
-const EMAIL_PATTERN = /^[^\s@,;<>]+@[^\s@,;<>.]+(\.[^\s@,;<>.]+)+$/;
+/** RFC 5322's atom, which here also allows the letters of international addresses. */
+const ATOM = String.raw`[^\s()<>[\]:;@\\,."]+`;
+const DOMAIN_LABEL = String.raw`[a-z\d\u00c0-\u1fff-]+`;
+const EMAIL_PATTERN = new RegExp(
+  String.raw`^${ATOM}(\.${ATOM})*@${DOMAIN_LABEL}(\.${DOMAIN_LABEL})+$`,
+  'i',
+);
 
 /** Returns the path segments joined by "/", without a leading or trailing separator. */
 function normalizePath(path: string): string {
   return path.split(/[/\\]/).map(cleanText).filter(Boolean).join('/');
 }
 
-/** Mail apps copy an address as "Name <address>" or "mailto:address". */
+/** Mail apps copy an address as "Name <address>" or "mailto:address?subject=…". */
 function extractEmailAddress(text: string): string {
-  return text.replace(/^[^<]*<([^<>]+)>$/, '$1').replace(/^mailto:/i, '');
+  return text.replace(/^[^<]*<([^<>]+)>$/, '$1').replace(/^mailto:([^?]*).*/i, '$1');
 }
 
 export const settingSchemas = {

@@ -7,6 +7,8 @@ test.each([
   ['dropboxFolder', 'Belege \\ 2027', 'Belege/2027'],
   ['defaultEmail', ' belege@kanzlei.example ', 'belege@kanzlei.example'],
   ['defaultEmail', 'Kanzlei <büro@müller.example>', 'büro@müller.example'],
+  ['defaultEmail', 'mailto:a@b.de?subject=Belege', 'a@b.de'],
+  ['defaultEmail', "o'neil+belege@Kanzlei-Nord.example", "o'neil+belege@Kanzlei-Nord.example"],
   ['defaultEmail', ' ', ''],
 ])('%s "%s" is stored as "%s"', (setting, input, expectedValue) => {
   expect(settingSchemas[setting].parse(input)).toBe(expectedValue);
@@ -18,6 +20,10 @@ test.each([
   ['dropboxFolder', '../Belege', 'folderInvalid'],
   ['dropboxFolder', 'Belege 🍝', 'folderInvalid'],
   ['defaultEmail', 'belege@kanzlei', 'emailInvalid'],
+  ['defaultEmail', 'a..b@c.de', 'emailInvalid'],
+  ['defaultEmail', '(a@b.de)', 'emailInvalid'],
+  ['defaultEmail', 'a@b.de?subject=Belege', 'emailInvalid'],
+  ['defaultEmail', 'a@b.de.', 'emailInvalid'],
   ['defaultEmail', 'a@b.example, c@d.example', 'emailInvalid'],
 ])('%s "%s" is refused with %s', (setting, input, expectedMessage) => {
   expect(settingSchemas[setting].safeParse(input).error.issues[0].message).toBe(expectedMessage);
