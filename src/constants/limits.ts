@@ -6,3 +6,6 @@ export const MAX_OCCASION_LENGTH = 500;
 
 /** A limit on area, not on edge length, so that a long and narrow bill stays legible. */
 export const MAX_PHOTO_PIXELS = 4_500_000;
+
+/** Up to this total, a bill need not name its recipient (§ 33 UStDV). */
+export const SMALL_INVOICE_LIMIT_CENTS = 25_000;

@@ -7,19 +7,19 @@ import { cleanText } from '@/utils/text';
 export type ValidationKey = keyof Translation['validation'];
 
 /** Schemas report translation keys as messages. This function only type-checks `key`. */
-export function toMessage(key: ValidationKey): string {
+export function asValidationKey(key: ValidationKey): string {
   return key;
 }
 
 const textSchema = z.string().overwrite(cleanText);
 
-export const optionalTextSchema = textSchema.max(MAX_TEXT_LENGTH, toMessage('textTooLong'));
+export const optionalTextSchema = textSchema.max(MAX_TEXT_LENGTH, asValidationKey('textTooLong'));
 
 export function createRequiredTextSchema(missingKey: ValidationKey): z.ZodString {
   return optionalTextSchema.min(1, missingKey);
 }
 
 export const occasionSchema = textSchema
-  .min(1, toMessage('occasionMissing'))
-  .min(MIN_OCCASION_LENGTH, toMessage('occasionTooShort'))
-  .max(MAX_OCCASION_LENGTH, toMessage('occasionTooLong'));
+  .min(1, asValidationKey('occasionMissing'))
+  .min(MIN_OCCASION_LENGTH, asValidationKey('occasionTooShort'))
+  .max(MAX_OCCASION_LENGTH, asValidationKey('occasionTooLong'));

@@ -9,21 +9,21 @@ import { parseOptionalAmount } from '@/utils/money';
 import { buildPersonKey, listParticipants } from '@/utils/participants';
 
 import { favouriteSchemas, isValidPerson } from './favouriteSchema';
-import { createRequiredTextSchema, occasionSchema, optionalTextSchema, toMessage } from './fields';
+import { createRequiredTextSchema, occasionSchema, optionalTextSchema, asValidationKey } from './fields';
 
 const amountSchema = z.string().superRefine((text, context) => {
   const { error } = parseOptionalAmount(text);
-  if (error) context.addIssue({ code: 'custom', message: toMessage(error) });
+  if (error) context.addIssue({ code: 'custom', message: asValidationKey(error) });
 });
 
 const fieldsSchema = z.object({
   billPhotoUri: z
     .string()
     .nullable()
-    .refine((uri): boolean => uri !== null, toMessage('photoMissing')),
+    .refine((uri): boolean => uri !== null, asValidationKey('photoMissing')),
   mealDate: z.iso
-    .date(toMessage('dateMissing'))
-    .refine((date) => date <= getToday(), toMessage('dateInFuture')),
+    .date(asValidationKey('dateMissing'))
+    .refine((date) => date <= getToday(), asValidationKey('dateInFuture')),
   placeName: favouriteSchemas.place.shape.label,
   placeAddress: favouriteSchemas.place.shape.detail,
   occasion: occasionSchema,
@@ -31,12 +31,12 @@ const fieldsSchema = z.object({
   hostCompany: optionalTextSchema,
   guests: z
     .array(z.custom<Guest>())
-    .min(1, toMessage('guestsMissing'))
-    .max(MAX_GUEST_COUNT, toMessage('tooManyGuests'))
-    .refine((guests) => guests.every(isValidPerson), toMessage('guestInvalid')),
+    .min(1, asValidationKey('guestsMissing'))
+    .max(MAX_GUEST_COUNT, asValidationKey('tooManyGuests'))
+    .refine((guests) => guests.every(isValidPerson), asValidationKey('guestInvalid')),
   totalText: amountSchema
-    .refine((text) => text.trim() !== '', toMessage('totalMissing'))
-    .refine((text) => parseOptionalAmount(text).cents !== 0, toMessage('totalZero')),
+    .refine((text) => text.trim() !== '', asValidationKey('totalMissing'))
+    .refine((text) => parseOptionalAmount(text).cents !== 0, asValidationKey('totalZero')),
   tipText: amountSchema,
 });
 
@@ -60,8 +60,8 @@ function hasUniqueParticipants(fields: CheckedFields): boolean {
 
 /** The completeness check. */
 export const receiptSchema = fieldsSchema
-  .refine(isTipWithinTotal, { path: ['tipText'], error: toMessage('tipTooHigh') })
-  .refine(hasUniqueParticipants, { path: ['guests'], error: toMessage('hostIsGuest') });
+  .refine(isTipWithinTotal, { path: ['tipText'], error: asValidationKey('tipTooHigh') })
+  .refine(hasUniqueParticipants, { path: ['guests'], error: asValidationKey('hostIsGuest') });
 
 export function listFailingFields(fields: CheckedFields): CheckedField[] {
   const issues = receiptSchema.safeParse(fields).error?.issues ?? [];

@@ -1,6 +1,6 @@
 import { cleanText } from '@/utils/text';
 
-import { optionalTextSchema, toMessage } from './fields';
+import { optionalTextSchema, asValidationKey } from './fields';
 
 /** Dropbox or its Windows client refuses these characters, emoji and a trailing dot. */
 const INVALID_PATH_PATTERN = /[<>:"|?*\u007f\ud800-\udfff]|\.(\/|$)/;
@@ -27,11 +27,11 @@ export const settingSchemas = {
   hostCompany: optionalTextSchema,
   defaultEmail: optionalTextSchema
     .overwrite(extractEmailAddress)
-    .refine((email) => email === '' || EMAIL_PATTERN.test(email), toMessage('emailInvalid')),
+    .refine((email) => email === '' || EMAIL_PATTERN.test(email), asValidationKey('emailInvalid')),
   dropboxFolder: optionalTextSchema
     .overwrite(normalizePath)
-    .min(1, toMessage('folderMissing'))
-    .refine((path) => !INVALID_PATH_PATTERN.test(path), toMessage('folderInvalid')),
+    .min(1, asValidationKey('folderMissing'))
+    .refine((path) => !INVALID_PATH_PATTERN.test(path), asValidationKey('folderInvalid')),
 };
 
 export type EditableSetting = keyof typeof settingSchemas;

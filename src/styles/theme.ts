@@ -17,7 +17,7 @@ export const colors = {
   mutedText: '#5F6368',
   border: '#D5D9DD',
   controlBorder: '#80868B',
-  focusBorder: '#00A844',
+  accentStrong: '#00A844',
   divider: '#ECEEF0',
   danger: '#C62828',
   dangerTint: '#FEF5F5',

@@ -1,9 +1,21 @@
+import deburr from 'lodash/deburr';
+
 /** Control characters, soft hyphens, zero-width spaces and direction marks in pasted text. */
 const INVISIBLE_PATTERN = /[\0-\x08\x0e-\x1f\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069]/g;
 
 /** Removes invisible characters, composes accents, collapses whitespace and trims. */
 export function cleanText(text: string): string {
   return text.replace(INVISIBLE_PATTERN, '').normalize('NFC').replace(/\s+/g, ' ').trim();
+}
+
+/** Returns `text` in lower case and without accents. */
+export function foldText(text: string): string {
+  return deburr(cleanText(text).toLowerCase().normalize('NFD'));
+}
+
+/** Turns the folded "mueller" into "muller", which is also what "Müller" folds to. */
+export function contractUmlauts(foldedText: string): string {
+  return foldedText.replace(/([aou])e+/g, '$1');
 }
 
 /** Two persons, places or occasions are duplicates if their identity keys are equal. */

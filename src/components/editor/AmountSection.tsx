@@ -8,12 +8,12 @@ import { Card } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/FieldError';
 import { Notice } from '@/components/ui/Notice';
 import { SectionTitle } from '@/components/ui/SectionTitle';
+import { SMALL_INVOICE_LIMIT_CENTS } from '@/constants/limits';
 import { useReceiptFormContext } from '@/hooks/editor/useReceiptForm';
 import { useBreakpoints } from '@/hooks/ui/useBreakpoints';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { layout } from '@/styles/layout';
 import { spacing } from '@/styles/theme';
-import { requiresHostOnBill } from '@/utils/hints';
 import { parseOptionalAmount } from '@/utils/money';
 
 import { AmountField } from './AmountField';
@@ -65,7 +65,7 @@ export function AmountSection(): ReactElement {
             {totalCents === null || tipCents === null ? '–' : formatCents(totalCents + tipCents)}
           </AppText>
         </View>
-        {requiresHostOnBill(totalCents ?? 0) && (
+        {(totalCents ?? 0) > SMALL_INVOICE_LIMIT_CENTS && (
           <Notice tone="warning" message={t('editor.hostOnBillHint')} />
         )}
       </Card>

@@ -54,5 +54,5 @@ export function EditorFooter({ onCheckAndSign }: { onCheckAndSign: () => void })
 const styles = StyleSheet.create({
   bars: { flex: 1, flexDirection: 'row', gap: spacing.xs, paddingLeft: spacing.xs },
   bar: { flex: 1, height: 4, borderRadius: radii.round, backgroundColor: colors.border },
-  doneBar: { backgroundColor: colors.focusBorder },
+  doneBar: { backgroundColor: colors.accentStrong },
 });

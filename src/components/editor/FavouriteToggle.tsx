@@ -21,7 +21,7 @@ export function FavouriteToggle({ input, ...switchProps }: FavouriteToggleProps)
 
   return (
     <View style={[layout.row, styles.note]}>
-      <Icon name="star" size={16} color="focusBorder" />
+      <Icon name="star" size={16} color="accentStrong" />
       <AppText variant="caption" color="mutedText">
         {t('editor.inFavourites')}
       </AppText>

@@ -18,7 +18,7 @@ import { FavouriteSearch } from './FavouriteSearch';
 
 function CheckMark({ isChecked }: { isChecked: boolean }): ReactElement {
   return isChecked ? (
-    <Icon name="checkmark-circle" size={28} color="focusBorder" />
+    <Icon name="checkmark-circle" size={28} color="accentStrong" />
   ) : (
     <Icon name="ellipse-outline" size={28} color="controlBorder" />
   );

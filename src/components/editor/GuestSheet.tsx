@@ -15,7 +15,7 @@ import { buildPersonKey, listParticipants } from '@/utils/participants';
 import { AutocompleteField } from './AutocompleteField';
 import { FavouriteToggle } from './FavouriteToggle';
 
-const AS_TYPED = { shouldDirty: true, shouldValidate: true };
+const MARK_DIRTY_AND_VALIDATE = { shouldDirty: true, shouldValidate: true };
 
 export interface GuestSheetOptions {
   guest: Partial<Guest>;
@@ -40,8 +40,8 @@ export function GuestSheet({ guest, isContactsDenied, onClose }: GuestSheetProps
   const isNew = guest.id === undefined;
 
   function fillPerson(suggestion: Suggestion): void {
-    form.setValue('label', suggestion.label, AS_TYPED);
-    form.setValue('detail', suggestion.detail, AS_TYPED);
+    form.setValue('label', suggestion.label, MARK_DIRTY_AND_VALIDATE);
+    form.setValue('detail', suggestion.detail, MARK_DIRTY_AND_VALIDATE);
     form.setValue('source', suggestion.source);
   }
 
@@ -83,7 +83,7 @@ export function GuestSheet({ guest, isContactsDenied, onClose }: GuestSheetProps
         name="detail"
         isLabelVisible
         suggestionScope={{ kind: 'company', receiptId: receipt.id }}
-        onSelect={(suggestion) => form.setValue('detail', suggestion.label, AS_TYPED)}
+        onSelect={(suggestion) => form.setValue('detail', suggestion.label, MARK_DIRTY_AND_VALIDATE)}
         // On a short screen, this makes room for the suggestions below the field.
         onFocusChange={(isFocused) => isFocused && scrollViewRef.current?.scrollToEnd()}
         returnKeyType="done"

@@ -9,7 +9,7 @@ import { setFieldValue, useReceiptFormContext } from '@/hooks/editor/useReceiptF
 import { useDeferredKeyboardDismiss } from '@/hooks/ui/useDeferredKeyboardDismiss';
 import { useFieldOptions } from '@/hooks/ui/useFieldOptions';
 import type { FavouriteValues } from '@/schemas/favouriteSchema';
-import { isGenericOccasion } from '@/utils/hints';
+import { isVagueOccasion } from '@/utils/hints';
 
 import { AutocompleteField } from './AutocompleteField';
 import { FavouritePicker } from './FavouritePicker';
@@ -49,7 +49,7 @@ export function OccasionSection({ hasHostFields }: { hasHostFields: boolean }): 
             onSubmitEditing={hasHostFields ? () => form.setFocus('hostName') : undefined}
           />
         </FieldAnchor>
-        {isGenericOccasion(occasion) && (
+        {isVagueOccasion(occasion) && (
           <Notice tone="warning" message={t('editor.genericOccasionHint')} />
         )}
         {occasion !== '' && (

@@ -20,7 +20,7 @@ export function SuggestionList(props: SuggestionProps): ReactElement | null {
           <ListRow
             leading={
               suggestion.favouriteId ? (
-                <Icon name="star" color="focusBorder" />
+                <Icon name="star" color="accentStrong" />
               ) : (
                 <Icon name="time-outline" color="mutedText" />
               )

@@ -42,7 +42,7 @@ export function SearchField({
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
-        cursorColor={colors.focusBorder}
+        cursorColor={colors.accentStrong}
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         style={[fieldStyles.input, { color: colors[text] }]}
       />

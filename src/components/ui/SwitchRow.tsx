@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: colors.controlBorder,
   },
-  activeTrack: { backgroundColor: colors.focusBorder },
+  activeTrack: { backgroundColor: colors.accentStrong },
   thumb: {
     width: THUMB_SIZE,
     height: THUMB_SIZE,

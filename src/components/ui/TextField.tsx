@@ -88,7 +88,7 @@ export function TextField<Values extends FieldValues>({
           onBlur={() => changeFocus(false)}
           submitBehavior={inputProps.returnKeyType === 'next' ? 'submit' : 'blurAndSubmit'}
           placeholderTextColor={colors.mutedText}
-          cursorColor={colors.focusBorder}
+          cursorColor={colors.accentStrong}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={[fieldStyles.input, style]}
           {...inputProps}

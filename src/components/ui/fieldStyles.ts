@@ -15,7 +15,7 @@ export const fieldStyles = StyleSheet.create({
     borderRadius: radii.input,
     backgroundColor: colors.surface,
   },
-  focusedBox: { borderColor: colors.focusBorder },
+  focusedBox: { borderColor: colors.accentStrong },
   invalidBox: { borderColor: colors.danger, backgroundColor: colors.dangerTint },
   // No lineHeight: it shifts the text of a TextInput on iOS.
   input: {

@@ -23,7 +23,7 @@ export function useCheckAndSign(
   const navigation = useNavigation();
   const receiptId = form.getValues('id');
 
-  function revealErrors(errors: object): void {
+  function showFirstError(errors: object): void {
     const failingFields = CHECKED_FIELDS.filter((field) => field in errors);
     const [firstField] = failingFields;
     if (!firstField) return;
@@ -46,7 +46,7 @@ export function useCheckAndSign(
       await KeyboardController.dismiss();
       await saveReusableValues(services, form.getValues(), form.getValues('favouriteToggles'));
       form.setValue('billPhotoUri', (await findBillPhoto(services, receiptId)).uri);
-      await form.handleSubmit(openSignature, revealErrors)();
+      await form.handleSubmit(openSignature, showFirstError)();
     },
     { receiptId },
   );
