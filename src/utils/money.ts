@@ -16,7 +16,7 @@ const NUMBER_PATTERNS = [
   /^(\d{1,3}(?:[ '’]\d{3})+)(?:[.,](\d*))?$/, // 1 234,56 or 1'234.56
 ];
 
-export function parseAmount(text: string): ParsedAmount {
+export function parseAmount(text: string, maxCents = MAX_AMOUNT_CENTS): ParsedAmount {
   const numberText = cleanText(text)
     .normalize('NFKC')
     .replace(CURRENCY_PATTERN, '')
@@ -30,7 +30,7 @@ export function parseAmount(text: string): ParsedAmount {
   if (decimals.length > 2) return { cents: null, error: 'amountDecimals' };
 
   const cents = Number(integerPart.replace(/\D/g, '') + decimals.padEnd(2, '0'));
-  if (cents > MAX_AMOUNT_CENTS) return { cents: null, error: 'amountTooHigh' };
+  if (cents > maxCents) return { cents: null, error: 'amountTooHigh' };
   return { cents, error: null };
 }
 
@@ -46,4 +46,9 @@ const CURRENCY_FORMATS: Record<Language, Intl.NumberFormat> = {
 
 export function formatCents(cents: number, language: Language): string {
   return CURRENCY_FORMATS[language].format(cents / 100);
+}
+
+/** Returns the text that a user would type for `cents`. */
+export function formatAmountInput(cents: number, language: Language): string {
+  return (cents / 100).toFixed(2).replace('.', language === 'de' ? ',' : '.');
 }
