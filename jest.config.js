@@ -7,6 +7,7 @@ const UNTRANSPILED_PACKAGES = [
   '@react-navigation',
   '@shopify/flash-list',
   '@bugsnag',
+  'modern-tar',
   'p-timeout',
   'standard-navigation',
 ];

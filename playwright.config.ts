@@ -38,8 +38,5 @@ export function createConfig({ port, isProduction }: { port: number; isProductio
 }
 
 export default defineConfig(createConfig({ port: 8181, isProduction: false }), {
-  projects: [
-    { name: 'e2e', testDir: 'e2e/tests' },
-    { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
-  ],
+  testDir: 'e2e/tests',
 });

@@ -1,7 +1,8 @@
+import { filePicker } from '@/adapters/filePicker';
 import { imageProcessor } from '@/adapters/imageProcessor';
 import { createNetworkMonitor } from '@/adapters/networkMonitor';
 import { photoLibrary } from '@/adapters/photoLibrary';
-import { openSqlConnection } from '@/adapters/sqlConnection';
+import { openSqlConnection } from '@/adapters/sqlite';
 import type { Adapters } from '@/interfaces/adapters';
 
 import { getOption } from './options';
@@ -11,13 +12,16 @@ import { datePicker } from './standIns/datePicker';
 import { dropbox } from './standIns/dropbox';
 import { fileStore } from './standIns/fileStore';
 import { pdfRenderer, PdfView } from './standIns/pdf';
+import { sqlSnapshots } from './standIns/sqlSnapshots';
 import { createPreviewSystem } from './standIns/system';
 import { contactPicker, mailComposer, printer, shareSheet } from './standIns/systemDialogs';
 
 export function createPreviewAdapters(): Adapters {
   const adapters: Adapters = {
     openSqlConnection,
+    sqlSnapshots,
     fileStore,
+    filePicker,
     camera,
     photoLibrary,
     imageProcessor,

@@ -18,18 +18,14 @@ function addManifestAttributes(config) {
 
 /** @type {import('expo/config-plugins').Mod} */
 async function copyResources(config) {
-  const outputDirectory = path.join(config.modRequest.platformProjectRoot, 'app/src/main/res/xml');
-  for (const resource of Object.values(RESOURCE_BY_ATTRIBUTE)) {
-    await cp(
-      path.join(__dirname, `${resource}.xml`),
-      path.join(outputDirectory, `${resource}.xml`),
-    );
-  }
+  const outputDirectory = path.join(config.modRequest.platformProjectRoot, 'app/src/main/res');
+  await cp(path.join(__dirname, 'res'), outputDirectory, { recursive: true });
   return config;
 }
 
 /**
  * Includes the database and the files in Android's backups, and excludes the Dropbox token.
+ * The cloud backup also excludes the files that exceed its quota: see limitCloudBackup.ts.
  *
  * @type {import('expo/config-plugins').ConfigPlugin}
  */

@@ -11,6 +11,9 @@ import {
   SafeAreaView,
 } from 'react-native-safe-area-context';
 
+import { BackupSheet } from '@/components/backup/BackupSheet';
+import { AccountChangeSheet } from '@/components/sending/AccountChangeSheet';
+import { UnconfirmedDialogsSheet } from '@/components/sending/UnconfirmedDialogsSheet';
 import { SheetHost } from '@/components/ui/SheetHost';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { useStartup } from '@/hooks/useStartup';
@@ -34,13 +37,13 @@ function AppContent({ adapters, getServices }: AppProps): ReactElement {
   const { result, retryStartup } = useStartup(adapters, getServices);
   if (!result) return <SplashScreen />;
   if (result.outcome !== 'ready')
-    return <FatalErrorScreen cause={result.outcome} onRestart={retryStartup} />;
+    return <FatalErrorScreen adapters={adapters} cause={result.outcome} onRestart={retryStartup} />;
 
   return (
     <ErrorBoundary
       onError={(error) => adapters.crashReporter.reportError(error)}
       fallbackRender={({ resetErrorBoundary }) => (
-        <FatalErrorScreen cause="crash" onRestart={resetErrorBoundary} />
+        <FatalErrorScreen adapters={adapters} cause="crash" onRestart={resetErrorBoundary} />
       )}
     >
       <ServicesProvider services={result.services}>
@@ -48,6 +51,9 @@ function AppContent({ adapters, getServices }: AppProps): ReactElement {
           <SafeAreaView edges={['left', 'right']} style={layout.fill}>
             <RootNavigator />
           </SafeAreaView>
+          <UnconfirmedDialogsSheet />
+          <AccountChangeSheet />
+          <BackupSheet />
         </SheetHost>
         <ToastHost />
       </ServicesProvider>

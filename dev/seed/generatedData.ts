@@ -3,12 +3,18 @@ import times from 'lodash/times';
 
 import { saveFavourite } from '@/database/favouriteRepository';
 import { saveReceipt } from '@/database/receiptRepository';
-import { FAVOURITE_KINDS, type FavouriteKind, type Receipt } from '@/interfaces/models';
+import { insertRevision } from '@/database/revisionRepository';
+import { FAVOURITE_KINDS, type FavouriteKind, type Guest } from '@/interfaces/models';
+import type { Revision } from '@/interfaces/revision';
+import type { SqlConnection } from '@/interfaces/storage';
+import { buildFileNamePrefix } from '@/pdf/buildPdfFileName';
 import type { FavouriteValues } from '@/schemas/favouriteSchema';
 import { buildFavourite } from '@/services/favourites/favourites';
-import { applyChanges, buildDraft } from '@/services/receipts/drafts';
+import { buildDraft } from '@/services/receipts/drafts';
 import type { ServiceContext } from '@/services/serviceContext';
+import { formatAmountInput } from '@/utils/money';
 import { toPerson } from '@/utils/participants';
+import { getReceiptDirectory } from '@/utils/receiptPaths';
 
 import { SAMPLE_HOST, SAMPLE_SIGNATURE } from './sampleData';
 
@@ -31,31 +37,47 @@ function generatePools(receiptCount: number): Pools {
   };
 }
 
-function generateReceipt(pools: Pools): Receipt {
-  const { date, finance, helpers, number, string } = faker;
-  const draft = buildDraft(string.uuid(), date.past({ years: 8 }).toISOString(), SAMPLE_HOST);
+async function addSignedReceipt(sql: SqlConnection, pools: Pools): Promise<void> {
+  const { date, helpers, number, string } = faker;
+  const draft = buildDraft(string.uuid(), date.past({ years: 8 }), SAMPLE_HOST);
   const place = helpers.arrayElement(pools.place);
-  const receipt = applyChanges(draft, {
+  const values = {
+    ...SAMPLE_HOST,
+    mealDate: draft.mealDate,
     placeName: place.label,
     placeAddress: place.detail,
     occasion: helpers.arrayElement(pools.occasion).label,
-    guests: times(number.int({ min: 1, max: 5 }), () => ({
+    guests: times(number.int({ min: 1, max: 5 }), (): Guest => ({
       ...toPerson(helpers.arrayElement(pools.person)),
       id: string.uuid(),
       source: 'manual',
     })),
-    totalText: finance.amount({ min: 20, max: 600 }),
-    billPhotoUri: `receipts/${draft.id}/bill.jpg`,
-  });
-  const pdfUri = `receipts/${draft.id}/receipt.pdf`;
-  return {
-    ...receipt,
-    ...SAMPLE_SIGNATURE,
-    status: 'signed',
-    pdfUri,
-    signedAt: draft.createdAt,
-    revisionNumber: 1,
+    totalCents: number.int({ min: 2_000, max: 60_000 }),
+    tipCents: 0,
   };
+  const fileName = `${buildFileNamePrefix(values)}.pdf`;
+  const revision: Revision = {
+    id: string.uuid(),
+    receiptId: draft.id,
+    revisionNumber: 1,
+    signedAt: draft.createdAtLocal,
+    signedValues: { ...values, foreignAmount: null, signingCity: '', billPaths: [] },
+    pdfUri: `${getReceiptDirectory(draft.id)}/${fileName}`,
+    fileName,
+    pdfSize: null,
+    pageCount: null,
+  };
+
+  const totalText = formatAmountInput(values.totalCents, 'de');
+  await saveReceipt(sql, {
+    ...draft,
+    ...values,
+    totalText,
+    status: 'signed',
+    currentRevisionId: revision.id,
+    revisionNumber: 1,
+  });
+  await insertRevision(sql, revision, SAMPLE_SIGNATURE.signatureSvg);
 }
 
 /** Writes `receiptCount` receipts and 30% as many favourites. It creates no photo or PDF files. */
@@ -73,7 +95,6 @@ export function seedGeneratedData(
         });
       }
     }
-    for (let index = 0; index < receiptCount; index++)
-      await saveReceipt(sql, generateReceipt(pools));
+    for (let index = 0; index < receiptCount; index++) await addSignedReceipt(sql, pools);
   });
 }

@@ -1,14 +1,19 @@
 import { subDays } from 'date-fns/subDays';
+import compact from 'lodash/compact';
+import times from 'lodash/times';
 
-import { saveFavourite } from '@/database/favouriteRepository';
 import type { FavouriteKind, Guest, ReceiptStatus } from '@/interfaces/models';
-import { attachPhoto } from '@/services/bill/photos';
-import { buildFavourite } from '@/services/favourites/favourites';
-import { createDraft, saveEntry } from '@/services/receipts/drafts';
+import { addPhoto } from '@/services/bill/addPages';
+import { waitForPages } from '@/services/bill/pages';
+import { buildFavourite, storeFavourite } from '@/services/favourites/favourites';
+import { buildDraft, createDraft, saveEntry } from '@/services/receipts/drafts';
+import { findReceiptDetail } from '@/services/receipts/receiptDetail';
 import { signReceipt } from '@/services/receipts/signing';
-import { recordDispatchResult, startDispatch } from '@/services/sending/dispatches';
+import { startDispatches } from '@/services/sending/dispatches';
+import { confirmOutcome } from '@/services/sending/systemDialogs';
 import type { ServiceContext } from '@/services/serviceContext';
 import { toCalendarDate } from '@/utils/calendarDate';
+import { NO_EDIT } from '@/utils/pictureEdit';
 import { buildSignatureSvg } from '@/utils/signature';
 
 import { drawSampleBill } from './sampleBill';
@@ -53,7 +58,7 @@ const FAVOURITES: [FavouriteKind, label: string, detail: string, useCount: numbe
   ['occasion', 'Kick-off Lagerumbau', '', 1],
 ];
 
-const MEALS: [
+type Meal = [
   ReceiptStatus,
   daysAgo: number,
   Place,
@@ -61,7 +66,10 @@ const MEALS: [
   Guest[],
   total: string,
   tip: string,
-][] = [
+];
+
+/** A few receipts in every status. */
+export const SAMPLE_MEALS: Meal[] = [
   ['draft', 0, CAFE, 'Jahresplanung Einkauf', [], '38,20', ''],
   ['sent', 1, TRATTORIA, 'Abstimmung Rahmenvertrag', [ANNA, EMRE], '186,40', '18,60'],
   ['signed', 3, BRASSERIE, 'Kick-off Lagerumbau', [CLAIRE], '94,70', '9,30'],
@@ -69,14 +77,20 @@ const MEALS: [
   ['sent', 37, WEINSTUBE, 'Angebot Wartungsvertrag', [TOBIAS], '128,90', '11,10'],
 ];
 
-/** Creates a few receipts in every status through the app's own use cases. */
-export async function seedSampleData(context: ServiceContext): Promise<void> {
-  for (const [kind, label, detail, useCount] of FAVOURITES) {
-    const favourite = { ...buildFavourite(context.system, { kind, label, detail }), useCount };
-    await context.database.write((sql) => saveFavourite(sql, favourite));
-  }
+/** More receipts than one mail can carry. */
+export const BUSY_MONTH_MEALS = times(12, (index): Meal => [
+  'signed',
+  0,
+  TRATTORIA,
+  `Messegespräch ${index + 1}`,
+  [ANNA],
+  `${60 + 7 * index},40`,
+  '6',
+]);
 
-  const photo = { uri: drawSampleBill(), rotationDegrees: 0 };
+/** Creates the receipts through the app's own use cases. */
+export async function seedSampleData(context: ServiceContext, meals: Meal[]): Promise<void> {
+  const photo = { uri: drawSampleBill(), edit: NO_EDIT };
   for (const [
     status,
     daysAgo,
@@ -85,11 +99,11 @@ export async function seedSampleData(context: ServiceContext): Promise<void> {
     guests,
     totalText,
     tipText,
-  ] of MEALS) {
+  ] of meals) {
     const receiptId = await createDraft(context);
     const mealDate = toCalendarDate(subDays(new Date(), daysAgo));
     await saveEntry(context, receiptId, {
-      ...SAMPLE_HOST,
+      ...buildDraft(receiptId, new Date(), SAMPLE_HOST),
       mealDate,
       placeName,
       placeAddress,
@@ -98,12 +112,24 @@ export async function seedSampleData(context: ServiceContext): Promise<void> {
       totalText,
       tipText,
     });
-    if (status !== 'draft') await attachPhoto(context, receiptId, photo);
+    if (status !== 'draft') await addPhoto(context, receiptId, photo);
+    await waitForPages(context);
     if (status === 'signed' || status === 'sent')
       await signReceipt(context, receiptId, SAMPLE_SIGNATURE);
     if (status === 'sent') {
-      const dispatch = await startDispatch(context, { receiptId, channel: 'email' });
-      await recordDispatchResult(context, dispatch.id, { status: 'done' });
+      const revision = (await findReceiptDetail(context, receiptId))?.currentRevision;
+      await confirmOutcome(
+        context,
+        await startDispatches(context, 'email', compact([revision])),
+        true,
+      );
     }
+  }
+
+  for (const [kind, label, detail, useCount] of FAVOURITES) {
+    await storeFavourite(context, {
+      ...buildFavourite(context.system, { kind, label, detail }),
+      useCount,
+    });
   }
 }

@@ -3,7 +3,7 @@ import type { Adapters } from '@/interfaces/adapters';
 import type { SqlConnection } from '@/interfaces/storage';
 import { startServices } from '@/services/startServices';
 
-import { SAMPLE_HOST, seedSampleData } from './sampleData';
+import { BUSY_MONTH_MEALS, SAMPLE_HOST, SAMPLE_MEALS, seedSampleData } from './sampleData';
 
 const RECEIPT_COUNT_BY_SEED: Record<string, number> = { usual: 1_000, large: 10_000 };
 
@@ -22,7 +22,7 @@ export async function seedDatabase(adapters: Adapters, seedName: string): Promis
     const { seedGeneratedData } = await import('./generatedData');
     await seedGeneratedData(context, receiptCount);
   } else {
-    await seedSampleData(context);
+    await seedSampleData(context, seedName === 'month' ? BUSY_MONTH_MEALS : SAMPLE_MEALS);
   }
   return connection;
 }

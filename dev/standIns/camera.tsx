@@ -1,6 +1,7 @@
 import { type ReactElement, useImperativeHandle, useState } from 'react';
 
 import type { Camera, PermissionStatus, ViewfinderProps } from '@/interfaces/capture';
+import { NO_EDIT } from '@/utils/pictureEdit';
 
 import { getOption } from '../options';
 import { drawSampleBill } from '../seed/sampleBill';
@@ -11,7 +12,7 @@ const permission: PermissionStatus =
 
 function Viewfinder({ ref, isTorchOn, onReady, onUnavailable }: ViewfinderProps): ReactElement {
   const [uri] = useState(() => drawSampleBill());
-  useImperativeHandle(ref, () => ({ takePhoto: async () => uri }));
+  useImperativeHandle(ref, () => ({ takePhoto: async () => ({ uri, edit: NO_EDIT }) }));
   return (
     <img
       src={uri}

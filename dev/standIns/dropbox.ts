@@ -5,17 +5,12 @@ import { showDialog } from './systemDialogs';
 
 const TOKEN_KEY = 'fakeDropboxToken';
 const mode = getOption('dropbox');
-const sizeByRemotePath = new Map<string, number>();
 let shouldRefuseToken = mode === 'unauthorized';
 
-/** Mimics Dropbox's autorename, with the size standing in for the content. */
-function storeFile(requestedPath: string, size: number): string {
-  let remotePath = requestedPath;
-  for (let copyNumber = 2; (sizeByRemotePath.get(remotePath) ?? size) !== size; copyNumber++) {
-    remotePath = requestedPath.replace(/\.pdf$/, ` (${copyNumber}).pdf`);
-  }
-  sizeByRemotePath.set(remotePath, size);
-  return remotePath;
+function signIn(accountName: string): LinkResult {
+  return navigator.onLine
+    ? { outcome: 'linked', accountId: accountName, accountName }
+    : { outcome: 'failed' };
 }
 
 export const dropbox: DropboxClient = {
@@ -24,16 +19,15 @@ export const dropbox: DropboxClient = {
 
   async linkAccount() {
     const result = await showDialog<LinkResult>('Dropbox sign-in', ['Test account: Jonas Weber'], {
-      Allow: navigator.onLine
-        ? { outcome: 'linked', accountName: 'Jonas Weber' }
-        : { outcome: 'failed' },
+      Allow: signIn('Jonas Weber'),
+      'Use another account': signIn('Weber Consulting'),
       Cancel: { outcome: 'cancelled' },
     });
     if (result.outcome === 'linked') localStorage.setItem(TOKEN_KEY, 'linked');
     return result;
   },
 
-  async uploadFile(remotePath, bytes) {
+  async uploadFile(remotePath) {
     if (mode === 'offline' || !navigator.onLine)
       return { outcome: 'transientFailure', error: 'network' };
     if (mode === 'refused') return { outcome: 'permanentFailure', error: 'insufficientSpace' };
@@ -42,6 +36,6 @@ export const dropbox: DropboxClient = {
       localStorage.removeItem(TOKEN_KEY);
       return { outcome: 'unauthorized' };
     }
-    return { outcome: 'done', remotePath: storeFile(remotePath, bytes.length) };
+    return { outcome: 'done', remotePath };
   },
 };

@@ -15,7 +15,7 @@ export const pdfRenderer: PdfRenderer = {
   },
 };
 
-async function renderPages(uri: string): Promise<HTMLCanvasElement[]> {
+async function renderPages(uri: string, isFirstPageOnly = false): Promise<HTMLCanvasElement[]> {
   const pdfJs: typeof import('pdfjs-dist') = await import(/* @metro-ignore */ PDF_JS_URL);
   // One worker for all documents, so that a PDF also opens while the browser is offline.
   pdfJs.GlobalWorkerOptions.workerPort ??= new Worker('/preview/pdf.worker.mjs', {
@@ -23,7 +23,7 @@ async function renderPages(uri: string): Promise<HTMLCanvasElement[]> {
   });
   const pdf = await pdfJs.getDocument({ data: await (await fetch(uri)).arrayBuffer() }).promise;
   const canvases: HTMLCanvasElement[] = [];
-  for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber++) {
+  for (let pageNumber = 1; pageNumber <= (isFirstPageOnly ? 1 : pdf.numPages); pageNumber++) {
     const page = await pdf.getPage(pageNumber);
     const viewport = page.getViewport({ scale: RENDER_SCALE });
     const canvas = document.createElement('canvas');
@@ -41,26 +41,42 @@ function toggleZoom({ currentTarget: { style } }: UIEvent<HTMLElement>): void {
 }
 
 /** A double click stands in for the pinch gesture. */
-export function PdfView({ uri, onPageChange, onError }: PdfViewProps): ReactElement {
+export function PdfView({
+  uri,
+  isFirstPageOnly,
+  onPageChange,
+  onError,
+}: PdfViewProps): ReactElement {
   const pagesRef = useRef<HTMLDivElement>(null);
   const showPages = useEffectEvent((canvases: HTMLCanvasElement[]) => {
     pagesRef.current?.replaceChildren(...canvases);
-    onPageChange(1, canvases.length);
+    onPageChange?.(1, canvases.length);
   });
   const reportError = useEffectEvent(onError);
 
-  useEffect(() => void renderPages(uri).then(showPages, reportError), [uri]);
+  useEffect(
+    () => void renderPages(uri, isFirstPageOnly).then(showPages, reportError),
+    [uri, isFirstPageOnly],
+  );
 
   function reportPage({ currentTarget: { scrollTop, clientHeight, scrollHeight } }: UIEvent): void {
     const pageCount = pagesRef.current?.childElementCount ?? 0;
-    onPageChange(Math.ceil(((scrollTop + clientHeight / 2) / scrollHeight) * pageCount), pageCount);
+    onPageChange?.(
+      Math.ceil(((scrollTop + clientHeight / 2) / scrollHeight) * pageCount),
+      pageCount,
+    );
   }
 
   return (
     <div
-      tabIndex={0}
+      tabIndex={isFirstPageOnly ? undefined : 0}
       onScroll={reportPage}
-      style={{ position: 'absolute', inset: 0, overflow: 'auto', background: colors.divider }}
+      style={{
+        position: 'absolute',
+        inset: 0,
+        overflow: isFirstPageOnly ? 'hidden' : 'auto',
+        background: colors.divider,
+      }}
     >
       <div ref={pagesRef} onDoubleClick={toggleZoom} style={{ display: 'grid', gap: spacing.sm }} />
     </div>

@@ -1,5 +1,8 @@
+import { md5 } from '@noble/hashes/legacy.js';
+
 import { createSystem } from '@/adapters/system';
 import type { System } from '@/interfaces/system';
+import { formatHex } from '@/utils/text';
 
 import { getOption } from '../options';
 import { showDialog } from './systemDialogs';
@@ -17,6 +20,8 @@ export function createPreviewSystem(): System {
     getLanguage: () => (language === 'de' || language === 'en' ? language : system.getLanguage()),
     lockPhoneOrientation: () => () => undefined,
     openAppSettings: () => showDialog('System settings', [], { Close: undefined }),
+    // Web Crypto has no MD5.
+    computeMd5: async (bytes) => formatHex(md5(bytes)),
     playSuccessHaptic: () => Promise.resolve(),
     interceptBackButton(listener) {
       backListeners.add(listener);

@@ -1,5 +1,5 @@
 import type { ContactPicker, ContactPickResult } from '@/interfaces/capture';
-import type { HandoverOutcome, MailComposer, Printer, ShareSheet } from '@/interfaces/handover';
+import type { DialogOutcome, MailComposer, Printer, ShareSheet } from '@/interfaces/systemDialogs';
 
 import { getOption } from '../options';
 
@@ -25,7 +25,7 @@ export function showDialog<Result>(
       'dialog',
       'width: 260px; border: 0; border-radius: 14px; font: 15px system-ui; overflow-wrap: anywhere',
       createElement('h3', 'margin-top: 0', `${title} (stand-in)`),
-      ...lines.map((line) => createElement('p', '', line)),
+      ...lines.map((line) => createElement('p', 'white-space: pre-line', line)),
     );
     for (const [label, result] of Object.entries(resultByLabel)) {
       const button = createElement('button', 'width: 100%; height: 44px; margin-top: 6px', label);
@@ -64,14 +64,14 @@ export const contactPicker: ContactPicker = {
 
 export const mailComposer: MailComposer = {
   isAvailable: async () => getOption('mail') !== 'unavailable',
-  async composeMail({ recipients, subject, body, attachmentUri }) {
+  async composeMail({ recipients, subject, body, attachmentUris }) {
     const lines = [
       `To: ${recipients.join()}`,
       `Subject: ${subject}`,
       body,
-      createDownloadLink(attachmentUri),
+      ...attachmentUris.map(createDownloadLink),
     ];
-    const outcome = await showDialog<HandoverOutcome>('Mail', lines, {
+    const outcome = await showDialog<DialogOutcome>('Mail', lines, {
       Send: 'done',
       Cancel: 'cancelled',
     });
@@ -85,5 +85,5 @@ export const printer: Printer = {
 };
 
 export const shareSheet: ShareSheet = {
-  sharePdf: (uri) => showDialog('Share', [createDownloadLink(uri)], { Close: 'unknown' }),
+  shareFile: (uri) => showDialog('Share', [createDownloadLink(uri)], { Close: 'unknown' }),
 };

@@ -1,3 +1,5 @@
+import { setTimeout as delay } from 'node:timers/promises';
+import { readFile } from 'node:fs/promises';
 import { expect, type Page } from '@playwright/test';
 
 import { de } from '@/i18n/de';
@@ -5,15 +7,22 @@ import { en } from '@/i18n/en';
 
 const STABLE_DURATION_MS = 500;
 
+/** The app ignores a second tap that is closer than this in both time and distance. */
+const DOUBLE_TAP = { intervalMs: 420, distance: 30 };
+
 /** Operates the preview as a user would. */
 export class AppDriver {
   strings = en;
+  private lastTap = { x: 0, y: 0, timeMs: 0 };
 
-  constructor(readonly page: Page) {}
+  constructor(
+    readonly page: Page,
+    readonly defaultLanguage = 'en',
+  ) {}
 
   /** `options` are the preview's query parameters. */
   async loadPreview(options = {}) {
-    this.strings = options.language === 'de' ? de : en;
+    this.strings = (options.language ?? this.defaultLanguage) === 'de' ? de : en;
     await this.page.goto(`/?${new URLSearchParams(options)}`);
   }
 
@@ -61,8 +70,29 @@ export class AppDriver {
     return this.page.getByRole('listitem');
   }
 
+  async tapControl(control) {
+    await control.hover();
+    const box = await control.boundingBox();
+    const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
+    if (Math.hypot(x - this.lastTap.x, y - this.lastTap.y) < DOUBLE_TAP.distance) {
+      await delay(this.lastTap.timeMs + DOUBLE_TAP.intervalMs - Date.now());
+    }
+    await control.click();
+    this.lastTap = { x, y, timeMs: Date.now() };
+  }
+
   async pressButtons(...names) {
-    for (const name of names) await this.getButton(name).last().click();
+    for (const name of names) await this.tapControl(this.getButton(name).last());
+  }
+
+  async pressTabs(...names) {
+    for (const name of names) await this.tapControl(this.getTab(name));
+  }
+
+  /** Presses a button, and then the one with the same name in its confirmation. */
+  async pressAndConfirm(name) {
+    await this.pressButtons(name);
+    await this.tapControl(this.page.getByRole('dialog').getByRole('button', { name, exact: true }));
   }
 
   async pressBackButton() {
@@ -95,20 +125,41 @@ export class AppDriver {
   }
 
   async openFavourites(kind) {
-    await this.getTab(this.strings.favourites.title).click();
-    await this.getTab(this.strings.favourites[kind].segment).click();
+    const { favourites } = this.strings;
+    await this.pressTabs(favourites.title, favourites[kind].segment);
   }
 
+  /** For a receipt without pages and without a total. */
   async takePhoto() {
-    const { photo, camera } = this.strings;
-    await this.pressButtons(photo.capture, camera.takePhoto, photo.use);
-    await this.getButton(photo.view).waitFor();
+    const { bill, camera, editor, photo } = this.strings;
+    await this.pressButtons(bill.source.camera, camera.takePhoto, photo.use);
+    await expect(this.getField(editor.total)).toBeFocused();
   }
 
-  async pickPhoto(file, buttonName = this.strings.photo.chooseFromLibrary) {
+  async pickFiles(buttonName, files) {
     const fileChooser = this.page.waitForEvent('filechooser');
     await this.pressButtons(buttonName);
-    await (await fileChooser).setFiles(file);
+    await (await fileChooser).setFiles(files);
+  }
+
+  /** For a receipt that has a page. `source` is "library" or "pdf". */
+  async addPages(source, files) {
+    const { bill } = this.strings;
+    await this.pressButtons(bill.addPage);
+    await this.pickFiles(`${bill.source[source]}, ${bill.sourceHint[source]}`, files);
+    await expect(this.getText(bill.preparing)).toBeHidden();
+  }
+
+  /** Resolves to the file that the share or mail stand-in offers. */
+  async downloadFile() {
+    const downloadEvent = this.page.waitForEvent('download');
+    await this.page.getByRole('link').click();
+    const download = await downloadEvent;
+    return {
+      name: download.suggestedFilename(),
+      mimeType: 'application/octet-stream',
+      buffer: await readFile(await download.path()),
+    };
   }
 
   async addGuest(name, company = '') {
@@ -172,21 +223,25 @@ export class AppDriver {
   }
 
   async waitForPdf() {
-    await this.getText(/^(Page|Seite) 1 (of|von) \d+$/).waitFor();
+    await this.page.locator('canvas').filter({ visible: true }).first().waitFor();
   }
 
   async linkDropbox() {
-    await this.getTab(this.strings.settings.title).click();
+    await this.pressTabs(this.strings.settings.title);
     await this.pressButtons(this.strings.dropbox.unlinked.action, 'Allow');
     await this.getButton(this.strings.dropbox.unlink).waitFor();
-    await this.getTab(this.strings.receipts.title).click();
+    await this.pressTabs(this.strings.receipts.title);
   }
 
-  async swipeLeft(row) {
-    await row.hover();
-    const { x, y, height } = await row.boundingBox();
+  async dragControl(control, offsetX, offsetY = 0) {
+    await control.hover();
+    const { x, y, width, height } = await control.boundingBox();
     await this.page.mouse.down();
-    await this.page.mouse.move(x, y + height / 2, { steps: 10 });
+    await this.page.mouse.move(x + width / 2 + offsetX, y + height / 2 + offsetY, { steps: 20 });
     await this.page.mouse.up();
+  }
+
+  swipeLeft(row) {
+    return this.dragControl(row, -140);
   }
 }

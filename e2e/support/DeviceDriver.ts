@@ -25,7 +25,9 @@ function instrumentAdapters() {
       return preview.sql;
     };
     addFaultHook(adapters, 'openSqlConnection');
-    addFaultHook(adapters.imageProcessor, 'normalizePhoto');
+    addFaultHook(adapters.imageProcessor, 'preparePicture');
+    addFaultHook(adapters.system, 'computeMd5');
+    addFaultHook(adapters.sqlSnapshots, 'openSnapshot');
     addFaultHook(adapters.pdfRenderer, 'renderPdf');
     if (adapters.dropbox) addFaultHook(adapters.dropbox, 'linkAccount');
   });
@@ -59,17 +61,14 @@ export class DeviceDriver {
   }
 
   listFiles() {
-    return this.page.evaluate(async () => {
-      const requests = await (await caches.open('documents')).keys();
-      return requests.map(({ url }) => new URL(url).pathname.slice(1));
-    });
+    return this.page.evaluate(() => preview.adapters.fileStore.listFiles('receipts'));
   }
 
   async readFile(path) {
-    const base64 = await this.page.evaluate(
-      (value) => preview.adapters.fileStore.readBase64(value),
-      path,
-    );
+    const base64 = await this.page.evaluate(async (value) => {
+      const { fileStore } = preview.adapters;
+      return (await fileStore.readBytes((await fileStore.findFile(value)).uri)).toBase64();
+    }, path);
     return Buffer.from(base64, 'base64');
   }
 
@@ -80,7 +79,13 @@ export class DeviceDriver {
   }
 
   async readLatestPdf() {
-    return readPdf(await this.readFile((await this.readLatestReceipt()).pdfUri));
+    const [{ pdfUri }] = await this.querySql('SELECT pdfUri FROM revisions ORDER BY rowid DESC');
+    return readPdf(await this.readFile(pdfUri));
+  }
+
+  async readLatestPage() {
+    const [{ path }] = await this.querySql('SELECT path FROM billPages ORDER BY rowid DESC');
+    return this.readFile(path);
   }
 
   deletePath(path) {

@@ -55,6 +55,16 @@ export function createLongScreenshot() {
   return toFile(drawBill(1080, 8000), 'png');
 }
 
+/** Black text on nothing. */
+export function createTransparentPicture() {
+  const svg = '<svg width="600" height="600"><text y="60" font-size="50">Summe 84,50</text></svg>';
+  return toFile(sharp(Buffer.from(svg)), 'png');
+}
+
+export function toPdfFile(buffer) {
+  return { name: 'Rechnung 20417.pdf', mimeType: 'application/pdf', buffer };
+}
+
 export function hasRedTopLeftCorner({ data: [red, green] }) {
   return red > 200 && green < 60;
 }

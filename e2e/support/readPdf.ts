@@ -5,7 +5,11 @@ async function readPage(page, operators) {
   const { fnArray, argsArray } = await page.getOperatorList();
   const listFirstArguments = (operator) =>
     argsArray.filter((_arguments, index) => fnArray[index] === operator).map(([value]) => value);
-  const readImage = (name) => new Promise((resolve) => page.objs.get(name, resolve));
+  // pdf.js gives the prefix to an image that several pages share.
+  const readImage = (name) =>
+    new Promise((resolve) =>
+      (name.startsWith('g_') ? page.commonObjs : page.objs).get(name, resolve),
+    );
   const visibleItems = items.filter(({ str }) => str.trim() !== '');
   const [, , width, height] = page.view;
 

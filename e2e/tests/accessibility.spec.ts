@@ -3,17 +3,19 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '../support/fixtures';
 
 const MIN_TARGET_SIZE = 44;
-const CONTROL_ROLES = ['button', 'checkbox', 'radio', 'searchbox', 'switch', 'tab', 'textbox'];
+const CONTROL_ROLES = ['button', 'checkbox', 'radio', 'searchbox', 'slider', 'tab', 'textbox'];
 
 const SCREENS = {
   receipts: (app) => app.getReceiptRows().first().waitFor(),
   favourites: (app) => app.openFavourites('person'),
-  settings: (app) => app.getTab('Settings').click(),
+  settings: (app) => app.pressTabs('Settings'),
   'new receipt with messages': (app) => app.pressButtons('New receipt', 'Check & sign'),
   'complete receipt': (app) => app.pressButtons(/^Zum Goldenen/),
   'guest form': (app) => app.pressButtons('New receipt', 'Add manually'),
   'guest picker': (app) => app.pressButtons(/^Zum Goldenen/, 'From favourites'),
   camera: (app) => app.pressButtons('New receipt', 'Photograph the bill'),
+  crop: (app) => app.pressButtons(/^Zum Goldenen/, 'View page 1', 'Crop'),
+  month: (app) => app.pressButtons(/^Send /),
   signature: (app) => app.pressButtons(/^Zum Goldenen/, 'Check & sign'),
   detail: (app) => app.pressButtons(/^Trattoria/, 'E-mail', 'Cancel'),
   confirmation: (app) => app.pressButtons(/^Trattoria/, 'Delete'),
@@ -41,19 +43,13 @@ async function listSmallControls(page) {
 }
 
 for (const [name, openScreen] of Object.entries(SCREENS)) {
-  test.describe(name, () => {
-    test.beforeEach(async ({ app }) => {
-      await app.openApp({ seed: 'sample' });
-      await openScreen(app);
-      await app.waitForStableScreen();
-    });
+  test(`${name} has no accessibility finding`, async ({ app, page }) => {
+    await app.openApp({ seed: 'sample' });
+    await openScreen(app);
+    await app.waitForStableScreen();
 
-    test('has no serious axe finding', async ({ page }) => {
-      expect(await listSeriousViolations(page)).toEqual([]);
-    });
-
-    test('has no control under 44 pt', async ({ page }) => {
-      expect(await listSmallControls(page)).toEqual([]);
-    });
+    expect([...(await listSeriousViolations(page)), ...(await listSmallControls(page))]).toEqual(
+      [],
+    );
   });
 }

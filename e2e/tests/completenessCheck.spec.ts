@@ -15,7 +15,8 @@ test('without guest and photo, both are marked and the status stays draft', asyn
 test('the first failing field is scrolled into view and focused', async ({ app }) => {
   await app.openNewReceipt();
   await app.takePhoto();
-  await app.getField('Tip').fill('5');
+  await app.getField('Bill total').fill('50');
+  await app.getField('Host name').fill('Jonas Weber');
 
   await app.pressButtons('Check & sign');
 
@@ -46,7 +47,7 @@ test('the sum follows the amounts as they are typed', async ({ app }) => {
   await app.getField('Bill total').fill('1.234,56 €');
   await app.getField('Tip').fill('20,-');
 
-  await expect(app.getText('€1,254.56')).toBeVisible();
+  await expect(app.getField('Paid incl. tip')).toHaveValue('1254.56');
 });
 
 test('an invalid amount gets its message when the field is left', async ({ app }) => {

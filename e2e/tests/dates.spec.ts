@@ -21,7 +21,7 @@ test.describe('in New York', () => {
     await app.pressButtons(/^Date/);
     await page.getByLabel('Calendar').fill('2025-01-01');
 
-    await app.pressButtons('Done', 'Back');
+    await app.pressButtons('Back');
 
     await expect(app.getReceiptRows()).toHaveAccessibleName(/, 1 Jan 2025,/);
     await expect(app.getText('January 2025')).toBeVisible();
@@ -45,5 +45,31 @@ test.describe('when the app stays open past midnight', () => {
     await app.pressButtons(/^Date/);
 
     await expect(page.getByLabel('Calendar')).toHaveAttribute('max', '2027-03-02');
+  });
+});
+
+test.describe('after travelling west', () => {
+  // The test sets the time zone itself.
+  test.use({ timezoneId: '' });
+
+  test('a draft from Tokyo is valid in Los Angeles and keeps its offset', async ({
+    app,
+    page,
+    context,
+    device,
+  }) => {
+    const session = await context.newCDPSession(page);
+    await page.clock.setSystemTime('2026-12-10T07:30:00+09:00');
+    await session.send('Emulation.setTimezoneOverride', { timezoneId: 'Asia/Tokyo' });
+    await app.openNewReceipt();
+    await app.takePhoto();
+    await app.fillFirstReceipt();
+
+    await session.send('Emulation.setTimezoneOverride', { timezoneId: 'America/Los_Angeles' });
+    await app.signReceipt();
+
+    expect((await device.readLatestPdf()).text).toMatch(
+      /Erstellt am 10\.12\.2026 um 07:3\d Uhr \(UTC\+09:00\).*am 09\.12\.2026 um 14:3\d Uhr \(UTC-08:00\)/,
+    );
   });
 });

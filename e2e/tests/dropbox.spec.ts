@@ -3,7 +3,7 @@ import { expect, test } from '../support/fixtures';
 const UPLOADED_ROW = /Done.*\/Bewirtungsbelege\/Bewirtung_[\d-]{10}_brasserie-am-ring\.pdf/;
 
 async function expectPendingCount(app, expectedCount) {
-  await app.getTab('Settings').click();
+  await app.pressTabs('Settings');
   await expect(app.getText('Pending uploads').locator('..')).toHaveText(
     `Pending uploads${expectedCount}`,
   );
@@ -34,7 +34,7 @@ test('an upload is pending while offline and done when the network returns', asy
 
   await context.setOffline(false);
   await expectPendingCount(app, 0);
-  await app.getTab('Receipts').click();
+  await app.pressTabs('Receipts');
   await app.pressButtons(/^Brasserie/);
   await expect(app.getHistoryRows()).toHaveText([UPLOADED_ROW]);
 });
@@ -54,7 +54,7 @@ test('a refused token prompts a relink, after which the upload resumes', async (
   await app.pressButtons('Back');
   await app.linkDropbox();
   await app.pressButtons(/^Brasserie/, 'Save to Dropbox');
-  await expect(app.getText('Link Dropbox again')).toBeVisible();
+  await expect(app.getControl('dialog', 'Link Dropbox again')).toBeVisible();
 
   await app.pressButtons('Link again', 'Allow');
 
@@ -71,11 +71,12 @@ test('a refused upload shows its reason and offers Retry', async ({ app }) => {
 
 test('the folder from Settings is used', async ({ app }) => {
   await app.openApp({ seed: 'sample' });
-  await app.getTab('Settings').click();
+  await app.linkDropbox();
+  await app.pressTabs('Settings');
   await app.pressButtons(/^Folder/);
   await app.getField('Dropbox folder').fill(' /Geschäftsessen/2027/');
   await app.pressButtons('Save');
-  await app.linkDropbox();
+  await app.pressTabs('Receipts');
 
   await app.pressButtons(/^Brasserie/, 'Save to Dropbox');
 
@@ -85,10 +86,26 @@ test('the folder from Settings is used', async ({ app }) => {
 test('unlinking removes the account', async ({ app }) => {
   await app.openApp();
   await app.linkDropbox();
-  await app.getTab('Settings').click();
+  await app.pressTabs('Settings');
   await expect(app.getText('Jonas Weber')).toBeVisible();
 
-  await app.pressButtons('Unlink', 'Unlink');
+  await app.pressAndConfirm('Unlink');
 
   await expect(app.getText('Not linked')).toBeVisible();
+});
+
+test('a queued upload goes to another account only after a question', async ({ app, context }) => {
+  await app.openSignedReceipt();
+  await app.pressButtons('Back');
+  await app.linkDropbox();
+  await context.setOffline(true);
+  await app.pressButtons(/^Brasserie/, 'Save to Dropbox', 'Back');
+  await app.pressTabs('Settings');
+  await app.pressAndConfirm('Unlink');
+  await expect(app.getText('Not linked')).toBeVisible();
+  await context.setOffline(false);
+
+  await app.pressButtons('Link Dropbox', 'Use another account', 'Upload');
+
+  await expectPendingCount(app, 0);
 });

@@ -34,7 +34,7 @@ test.describe('with animations', () => {
       'Bewirtungsbeleg',
       'Zum Goldenen Löwen Lindenstraße 14, 80331 München',
       'Abstimmung Rahmenvertrag',
-      'Jonas Weber Weber Consulting Gastgeber',
+      'Jonas Weber Weber Consulting Bewirtende Person',
       'Dr. Anna Müller Nordwerk GmbH Gast',
       '186,40 € Trinkgeld 18,60 € Gesamtbetrag 205,00 €',
       'Ort, Datum',
@@ -44,9 +44,12 @@ test.describe('with animations', () => {
   });
 });
 
-test('a 12-megapixel photo gives two pages of less than 1 MB', async ({ app, device }) => {
+test('a 12-megapixel photo gives two pages that add at most 60 kB to it', async ({
+  app,
+  device,
+}) => {
   await app.openNewReceipt();
-  await app.pickPhoto(await createCameraPhoto());
+  await app.pickFiles('Choose from library', await createCameraPhoto());
   await app.fillFirstReceipt();
 
   await app.signReceipt();
@@ -54,7 +57,9 @@ test('a 12-megapixel photo gives two pages of less than 1 MB', async ({ app, dev
   const { pages, byteCount } = await device.readLatestPdf();
   expect(pages.length).toBe(2);
   expect(hasRedTopLeftCorner(pages[1].images[0])).toBe(true);
-  expect(byteCount).toBeLessThan(1_000_000);
+  expect(byteCount).toBeLessThan(
+    Math.min(1_000_000, (await device.readLatestPage()).length + 60_000),
+  );
 });
 
 test('the first host is prefilled on the next receipt', async ({ app }) => {
@@ -73,7 +78,7 @@ test('a signed receipt opens after a restart', async ({ app }) => {
   await app.signReceipt();
 
   await app.openApp();
-  await app.getReceiptRows().click();
+  await app.pressButtons(/^Zum Goldenen Löwen/, 'Open PDF');
 
   await expect(app.getText('Page 1 of 2')).toBeVisible();
 });

@@ -32,10 +32,10 @@ test.describe('from favourites', () => {
 
   test('the selection outlasts a search', async ({ app, page }) => {
     await app.pressButtons('From favourites');
-    await app.getControl('checkbox', /^Claire/).click();
+    await app.tapControl(app.getControl('checkbox', /^Claire/));
     await page.getByRole('searchbox').fill('yilmaz');
     await expect(page.getByRole('checkbox')).toHaveCount(1);
-    await app.getControl('checkbox', /^Emre/).click();
+    await app.tapControl(app.getControl('checkbox', /^Emre/));
 
     await app.pressButtons('Add 2 guests');
 
@@ -112,7 +112,7 @@ test.describe('manual entry', () => {
     await app.addGuest('Lena Hoffmann');
     await app.pressButtons('Lena Hoffmann');
     await app.getField('Company').fill('Helio AG');
-    await app.getControl('switch', 'Save as favourite').click();
+    await app.tapControl(app.getControl('switch', 'Save as favourite'));
 
     await app.pressButtons('Done', 'Back');
 

@@ -45,6 +45,18 @@ test('long content is neither clipped nor split from its signature', async ({ ap
     expect(page.textRight).toBeLessThan(page.width - PAGE_MARGINS.right + TOLERANCE_POINTS);
   }
   expect(pages.find((page) => page.hasSignature).text).toMatch(
-    /Gesamtbetrag.*Ort, Datum.*Unterschrift Jonas Weber/,
+    /41 W+.*Ort, Datum.*Unterschrift Jonas Weber/,
   );
+});
+
+test('with 30 guests, the amounts are on page 1 and every page has its footer', async ({
+  app,
+  device,
+}) => {
+  const { pages } = await createPdf(app, device, { guests: buildGuests(30), occasion: 'Messe' });
+
+  expect(pages[0].text).toContain('Gesamtbetrag 450,00 €');
+  expect(
+    pages.map(({ text }) => /Beleg [0-9A-F]{8} · Fassung 1 · .*(Seite \d von \d)/.exec(text)?.[1]),
+  ).toEqual(['Seite 1 von 3', 'Seite 2 von 3', 'Seite 3 von 3']);
 });

@@ -43,33 +43,30 @@ for (const [label, nextLabel] of [
   });
 }
 
-test('a toggled occasion becomes one favourite, also when it is repeated', async ({
-  app,
-  page,
-}) => {
+test('a toggled occasion becomes one favourite, also when it is repeated', async ({ app }) => {
   await app.openNewReceipt();
   await app.getField('Occasion').fill('Projekt');
-  await app.getControl('switch', 'Add to favourites').click();
+  await app.tapControl(app.getControl('switch', 'Add to favourites'));
   await app.getField('Occasion').pressSequentially('abschluss');
   await app.pressButtons('Back', 'New receipt');
 
   await app.getField('Occasion').fill('P');
-  await app.getControl('switch', 'Add to favourites').click();
+  await app.tapControl(app.getControl('switch', 'Add to favourites'));
   await app.getField('Occasion').fill(' projektabschluss ');
-  await app.pressButtons('Check & sign', 'Favourites: Occasions');
-
-  await expect(page.getByRole('dialog').getByText(/^p/i)).toHaveText(['Projektabschluss']);
-  await app.pressButtons('Close', 'Back');
+  await app.pressButtons('Back');
   await app.openFavourites('occasion');
   await expect(app.getButton(/^p/i)).toHaveText([/Projektabschluss/]);
 });
 
-test('the hints do not block signing', async ({ app, page }) => {
+test('the notes are in view on a small phone, and do not block signing', async ({ app, page }) => {
+  await page.setViewportSize({ width: 360, height: 740 });
   await app.openCompleteReceipt();
-  await app.getField('Occasion').fill('Geschäftsessen');
-  await expect(page.getByRole('status')).toHaveText([/general wording/, /Above €250/]);
+  await app.getField('Occasion').fill('Geschäftsessen mit Kunden');
 
   await app.pressButtons('Check & sign');
+  await app.drawSignature();
 
-  await expect(app.getControl('img', 'Signature pad')).toBeVisible();
+  for (const text of [/may be too general/, /Above €250/])
+    await expect(app.getText(text)).toBeInViewport({ ratio: 1 });
+  await expect(app.getButton('Confirm')).toBeEnabled();
 });

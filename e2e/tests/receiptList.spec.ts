@@ -21,7 +21,7 @@ test('the search and the status filter combine', async ({ app, page }) => {
   await page.getByRole('searchbox').pressSequentially('mueller');
   await expect(app.getReceiptRows()).toHaveCount(2);
 
-  await app.getControl('radio', 'Sent').click();
+  await app.tapControl(app.getControl('radio', 'Sent'));
 
   await expect(app.getReceiptRows()).toHaveText([/Trattoria/]);
 });

@@ -1,6 +1,6 @@
 import { expect, test } from '../support/fixtures';
 
-test('a repeat meal takes 11 taps and no typing except the amounts', async ({
+test('a repeat meal with a rounded-up tip takes 10 taps and no typing except the total', async ({
   app,
   page,
   device,
@@ -13,16 +13,18 @@ test('a repeat meal takes 11 taps and no typing except the amounts', async ({
 
   await app.pressButtons('New receipt');
   await app.takePhoto();
-  await app.pressButtons('Trattoria da Lucia', 'Abstimmung Rahmenvertrag', /^Same guests/);
-  await app.getField('Bill total').click();
-  await page.keyboard.type('84,50');
-  await app.getField('Tip').click();
-  await page.keyboard.type('8');
+  await page.keyboard.type('109,40');
+  await app.pressButtons(
+    /^Paid €120/,
+    'Trattoria da Lucia',
+    'Abstimmung Rahmenvertrag',
+    /^Same guests/,
+  );
   await app.signReceipt();
 
   const strokeCount = 1;
-  expect((await page.evaluate(() => touchCount)) - strokeCount).toBe(11);
+  expect((await page.evaluate(() => touchCount)) - strokeCount).toBe(10);
   expect((await device.readLatestPdf()).text).toMatch(
-    /Lindenstraße 14.*Abstimmung Rahmenvertrag.*Anna Müller.*Emre Yılmaz.*92,50 € München, /,
+    /Lindenstraße 14.*Abstimmung Rahmenvertrag.*10,60 € Gesamtbetrag 120,00 €.*Anna Müller.*Emre Yılmaz.*München, /,
   );
 });

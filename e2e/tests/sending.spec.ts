@@ -51,7 +51,19 @@ test('without a mail account the share sheet is offered', async ({ app }) => {
   await app.pressButtons('E-mail');
   await expect(app.getText('No mail account set up')).toBeVisible();
 
-  await app.pressButtons('Share PDF', 'Close', 'Yes, sent');
+  await app.pressButtons('Share', 'Close', 'Yes, sent');
 
   await expect(app.getHistoryRows()).toHaveText([/Share.*Done/]);
+});
+
+test("two taps from the list open the composer with the month's unsent PDF", async ({
+  app,
+  page,
+}) => {
+  await page.clock.setSystemTime('2027-01-08T12:00:00+01:00');
+  await app.openApp({ seed: 'sample' });
+
+  await app.pressButtons('Send January 2027', 'E-mail');
+
+  await expect(page.getByRole('link')).toHaveText(['Bewirtung_2027-01-05_brasserie-am-ring.pdf']);
 });

@@ -9,16 +9,23 @@ import { colors, spacing } from '@/styles/theme';
 // tap goes straight to the maximum zoom.
 const MAX_ZOOM = 4;
 const MAX_PAGE_RESOLUTION = 3072;
+const PREVIEW_RESOLUTION = 1280;
 
-export function PdfView({ uri, onPageChange, onError }: PdfViewProps): ReactElement {
+export function PdfView({
+  uri,
+  isFirstPageOnly,
+  onPageChange,
+  onError,
+}: PdfViewProps): ReactElement {
   return (
     <PdfRendererView
       source={uri}
       style={styles.view}
       distanceBetweenPages={spacing.sm}
       maxZoom={MAX_ZOOM}
-      maxPageResolution={MAX_PAGE_RESOLUTION}
-      onPageChange={(pageIndex, pageCount) => onPageChange(pageIndex + 1, pageCount)}
+      maxPageResolution={isFirstPageOnly ? PREVIEW_RESOLUTION : MAX_PAGE_RESOLUTION}
+      singlePage={isFirstPageOnly}
+      onPageChange={(pageIndex, pageCount) => onPageChange?.(pageIndex + 1, pageCount)}
       onError={onError}
     />
   );

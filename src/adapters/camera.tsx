@@ -1,8 +1,11 @@
-import { CameraView, Camera as ExpoCamera, type PermissionResponse } from 'expo-camera';
+import { Camera as ExpoCamera, CameraView, type PermissionResponse } from 'expo-camera';
 import { type ReactElement, useImperativeHandle, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Camera, PermissionStatus, ViewfinderProps } from '@/interfaces/capture';
+import { NO_EDIT, rotateEdit } from '@/utils/pictureEdit';
+
+import { isPhoneScreen } from './orientation';
 
 function toPermissionStatus({ granted, canAskAgain }: PermissionResponse): PermissionStatus {
   if (granted) return 'granted';
@@ -16,7 +19,11 @@ function Viewfinder({ ref, isTorchOn, onReady, onUnavailable }: ViewfinderProps)
     async takePhoto() {
       if (!cameraRef.current) throw new Error('takePhoto: CameraView is not mounted');
       // No options: skipProcessing makes the orientation device-dependent, and exif adds metadata.
-      return (await cameraRef.current.takePictureAsync()).uri;
+      const { uri, width, height } = await cameraRef.current.takePictureAsync();
+      // The camera rotates by the accelerometer, which is arbitrary above a table. A phone's
+      // viewfinder is always upright.
+      const isSideways = width > height && isPhoneScreen();
+      return { uri, edit: isSideways ? rotateEdit(NO_EDIT) : NO_EDIT };
     },
   }));
 

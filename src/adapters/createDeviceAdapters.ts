@@ -7,6 +7,7 @@ import { startCrashReporter } from './crashReporter';
 import { datePicker } from './datePicker';
 import { PRODUCTION_API_CONFIG } from './dropbox/api';
 import { createDropboxClient } from './dropbox/dropboxClient';
+import { filePicker } from './filePicker';
 import { fileStore } from './fileStore';
 import { imageProcessor } from './imageProcessor';
 import { mailComposer } from './mailComposer';
@@ -16,7 +17,7 @@ import { PdfView } from './PdfView';
 import { photoLibrary } from './photoLibrary';
 import { printer } from './printer';
 import { shareSheet } from './shareSheet';
-import { openSqlConnection } from './sqlConnection';
+import { openSqlConnection, sqlSnapshots } from './sqlite';
 import { createSystem } from './system';
 
 export function createDeviceAdapters(): Adapters {
@@ -27,7 +28,9 @@ export function createDeviceAdapters(): Adapters {
 
   return {
     openSqlConnection,
+    sqlSnapshots,
     fileStore,
+    filePicker,
     camera,
     photoLibrary,
     imageProcessor,

@@ -1,14 +1,14 @@
 import { composeAsync, isAvailableAsync, MailComposerStatus } from 'expo-mail-composer';
 import { Platform } from 'react-native';
 
-import type { MailComposer } from '@/interfaces/handover';
+import type { MailComposer } from '@/interfaces/systemDialogs';
 
 export const mailComposer: MailComposer = {
   isAvailable: () => isAvailableAsync(),
 
-  async composeMail({ attachmentUri, ...message }) {
+  async composeMail({ attachmentUris, ...message }) {
     try {
-      const { status } = await composeAsync({ ...message, attachments: [attachmentUri] });
+      const { status } = await composeAsync({ ...message, attachments: attachmentUris });
       // Android resolves composeAsync with status "sent" even after a cancel.
       if (Platform.OS === 'android') return 'unknown';
       return status === MailComposerStatus.SENT ? 'done' : 'cancelled';

@@ -1,7 +1,7 @@
 import { printAsync } from 'expo-print';
 import { Platform } from 'react-native';
 
-import type { Printer } from '@/interfaces/handover';
+import type { Printer } from '@/interfaces/systemDialogs';
 
 function isCancellation(error: unknown): boolean {
   return error instanceof Error && 'code' in error && error.code === 'ERR_PRINT_INCOMPLETE';

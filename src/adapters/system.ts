@@ -1,11 +1,12 @@
 import Constants from 'expo-constants';
-import { randomUUID } from 'expo-crypto';
+import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
-import { AppState, BackHandler, Linking } from 'react-native';
+import { AppState, BackHandler, Linking, Platform } from 'react-native';
 
 import type { System, Unsubscribe } from '@/interfaces/system';
+import { formatHex } from '@/utils/text';
 
 import { lockPhoneOrientation } from './orientation';
 
@@ -24,6 +25,12 @@ function interceptBackButton(listener: () => void): Unsubscribe {
   return () => subscription.remove();
 }
 
+async function computeMd5(bytes: Uint8Array): Promise<string> {
+  return formatHex(
+    new Uint8Array(await digest(CryptoDigestAlgorithm.MD5, bytes as Uint8Array<ArrayBuffer>)),
+  );
+}
+
 /** Keeps the splash screen visible until `hideSplashScreen` is called. */
 export function createSystem(): System {
   void SplashScreen.preventAutoHideAsync();
@@ -32,7 +39,9 @@ export function createSystem(): System {
     appVersion: Constants.expoConfig?.version ?? '',
     getLanguage: () => (getLocales()[0].languageCode === 'de' ? 'de' : 'en'),
     lockPhoneOrientation,
+    cloudBackupQuotaBytes: Platform.OS === 'android' ? 25_000_000 : null,
     createUuid: randomUUID,
+    computeMd5,
     hideSplashScreen: SplashScreen.hide,
     openAppSettings: () => Linking.openSettings(),
     playSuccessHaptic: () => notificationAsync(NotificationFeedbackType.Success),

@@ -1,9 +1,10 @@
 import { Mutex } from 'async-mutex';
 
-import type { SqlConnection } from '@/interfaces/storage';
+import type { FileStore, SqlConnection } from '@/interfaces/storage';
 import type { Unsubscribe } from '@/interfaces/system';
 
-import { MIGRATIONS } from './migrations';
+import { type Migration, MIGRATIONS } from './migrations/migrations';
+import { getRow } from './statements';
 
 type Operation<Result> = (sql: SqlConnection) => Promise<Result>;
 
@@ -15,7 +16,10 @@ export interface Database {
   read<Result>(operation: Operation<Result>): Promise<Result>;
   /** Runs `operation` in a transaction. */
   write<Result>(operation: Operation<Result>): Promise<Result>;
-  subscribeToCommits(listener: () => void): Unsubscribe;
+  /** Calls `listener` after each commit and on `notifyListeners`. */
+  subscribeToChanges(listener: () => void): Unsubscribe;
+  /** For a change to the stored files that comes without a commit. */
+  notifyListeners(): void;
 }
 
 export class NewerFormatError extends Error {
@@ -38,9 +42,16 @@ async function runTransaction<Result>(
   }
 }
 
-async function migrateSchema(sql: SqlConnection, migrations: readonly string[]): Promise<void> {
-  const [row] = await sql.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
-  const formatVersion = row?.user_version ?? 0;
+async function getFormatVersion(sql: SqlConnection): Promise<number> {
+  return (await getRow<{ user_version: number }>(sql, 'PRAGMA user_version')).user_version;
+}
+
+async function migrateSchema(
+  sql: SqlConnection,
+  migrations: readonly Migration[],
+  fileStore: FileStore,
+): Promise<void> {
+  const formatVersion = await getFormatVersion(sql);
   if (formatVersion > migrations.length) {
     throw new NewerFormatError(
       `migrateSchema: expected user_version <= ${migrations.length}, got ${formatVersion}`,
@@ -49,30 +60,39 @@ async function migrateSchema(sql: SqlConnection, migrations: readonly string[]):
   if (formatVersion === migrations.length) return;
 
   await runTransaction(sql, async () => {
-    for (const script of migrations.slice(formatVersion)) await sql.execAsync(script);
+    for (const migrate of migrations.slice(formatVersion)) await migrate(sql, fileStore);
     await sql.execAsync(`PRAGMA user_version = ${migrations.length}`);
   });
 }
 
 export async function openDatabase(
   sql: SqlConnection,
-  migrations: readonly string[] = MIGRATIONS,
+  fileStore: FileStore,
+  migrations: readonly Migration[] = MIGRATIONS,
 ): Promise<Database> {
-  await migrateSchema(sql, migrations);
+  // Android gives SQLite no directory for temporary files. A migration replaces tables, which
+  // must not delete the rows that refer to them.
+  await sql.execAsync('PRAGMA temp_store = MEMORY; PRAGMA foreign_keys = OFF');
+  await migrateSchema(sql, migrations, fileStore);
   await sql.execAsync('PRAGMA foreign_keys = ON');
 
   const mutex = new Mutex();
-  const commitListeners = new Set<() => void>();
+  const changeListeners = new Set<() => void>();
+  function notifyListeners(): void {
+    changeListeners.forEach((listener) => listener());
+  }
+
   return {
+    notifyListeners,
     read: (operation) => mutex.runExclusive(() => operation(sql)),
     async write(operation) {
       const result = await mutex.runExclusive(() => runTransaction(sql, operation));
-      commitListeners.forEach((listener) => listener());
+      notifyListeners();
       return result;
     },
-    subscribeToCommits(listener) {
-      commitListeners.add(listener);
-      return () => commitListeners.delete(listener);
+    subscribeToChanges(listener) {
+      changeListeners.add(listener);
+      return () => changeListeners.delete(listener);
     },
   };
 }

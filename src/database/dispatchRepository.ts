@@ -1,51 +1,33 @@
-import type { Dispatch } from '@/interfaces/models';
+import type { Dispatch } from '@/interfaces/dispatch';
 import type { SqlConnection } from '@/interfaces/storage';
 
-import { upsertRow } from './statements';
-
-const IS_PENDING_UPLOAD = "channel = 'dropbox' AND status = 'pending'";
+import { IN_JSON_ARRAY, insertRows, upsertRow } from './statements';
 
 export function saveDispatch(sql: SqlConnection, dispatch: Dispatch): Promise<void> {
-  return upsertRow(sql, 'dispatches', { ...dispatch });
+  return upsertRow(sql, 'dispatches', dispatch);
 }
 
-export async function findDispatch(sql: SqlConnection, id: string): Promise<Dispatch | null> {
-  const [dispatch] = await sql.getAllAsync<Dispatch>('SELECT * FROM dispatches WHERE id = ?', [id]);
-  return dispatch ?? null;
+/** Skips an upload whose revision has a pending one. */
+export function insertDispatches(sql: SqlConnection, dispatches: Dispatch[]): Promise<void> {
+  return insertRows(sql, 'dispatches', dispatches, 'ON CONFLICT DO NOTHING');
+}
+
+export function findDispatch(sql: SqlConnection, id: string): Promise<Dispatch | null> {
+  return sql.getFirstAsync('SELECT * FROM dispatches WHERE id = ?', [id]);
 }
 
 /** Returns the newest dispatch first. */
-export function listDispatches(sql: SqlConnection, receiptId: string): Promise<Dispatch[]> {
-  return sql.getAllAsync<Dispatch>(
-    'SELECT * FROM dispatches WHERE receiptId = ? ORDER BY at DESC, rowid DESC',
-    [receiptId],
+export function listDispatches(sql: SqlConnection, receiptIds: string[]): Promise<Dispatch[]> {
+  return sql.getAllAsync(
+    `SELECT * FROM dispatches WHERE receiptId ${IN_JSON_ARRAY} ORDER BY at DESC, rowid DESC`,
+    [JSON.stringify(receiptIds)],
   );
 }
 
-export async function findOldestPendingUpload(sql: SqlConnection): Promise<Dispatch | null> {
-  const [dispatch] = await sql.getAllAsync<Dispatch>(
-    `SELECT * FROM dispatches WHERE ${IS_PENDING_UPLOAD} ORDER BY at, rowid LIMIT 1`,
+/** Returns the dispatches whose system dialog has no known outcome, newest first. */
+export function listUnconfirmedDispatches(sql: SqlConnection): Promise<Dispatch[]> {
+  return sql.getAllAsync(
+    "SELECT * FROM dispatches WHERE status = 'pending' AND channel <> 'dropbox' ORDER BY at DESC",
     [],
-  );
-  return dispatch ?? null;
-}
-
-export async function countPendingUploads(sql: SqlConnection): Promise<number> {
-  const [row] = await sql.getAllAsync<{ rowCount: number }>(
-    `SELECT count(*) AS rowCount FROM dispatches WHERE ${IS_PENDING_UPLOAD}`,
-    [],
-  );
-  return row?.rowCount ?? 0;
-}
-
-export async function clearUploadDelays(sql: SqlConnection): Promise<void> {
-  await sql.runAsync(`UPDATE dispatches SET nextAttemptAt = NULL WHERE ${IS_PENDING_UPLOAD}`, []);
-}
-
-export async function cancelPendingUploads(sql: SqlConnection, receiptId: string): Promise<void> {
-  await sql.runAsync(
-    `UPDATE dispatches SET status = 'failed', error = 'cancelled', nextAttemptAt = NULL
-     WHERE receiptId = ? AND ${IS_PENDING_UPLOAD}`,
-    [receiptId],
   );
 }

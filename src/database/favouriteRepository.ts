@@ -1,10 +1,10 @@
 import type { Favourite, FavouriteInput, FavouriteKind, Suggestion } from '@/interfaces/models';
 import type { SqlConnection } from '@/interfaces/storage';
-import { buildSearchKey } from '@/utils/search';
+import { buildSearchKey, parseSearchQuery } from '@/utils/search';
 import { buildIdentityKey } from '@/utils/text';
 
-import type { SuggestionSearch } from './historyRepository';
 import { buildMatchCondition, upsertRow } from './statements';
+import type { SuggestionSearch } from './usedValueRepository';
 
 export const FAVOURITE_PAGE_SIZE = 40;
 
@@ -17,8 +17,9 @@ export function listFavourites(
   query: string,
   pageIndex: number,
 ): Promise<Favourite[]> {
-  const match = buildMatchCondition('searchKey', query, 'substring');
-  const prefixMatch = buildMatchCondition('searchKey', query, 'wordPrefix');
+  const terms = parseSearchQuery(query);
+  const match = buildMatchCondition('searchKey', terms, 'substring');
+  const prefixMatch = buildMatchCondition('searchKey', terms, 'wordPrefix');
   return sql.getAllAsync<Favourite>(
     `SELECT ${COLUMNS} FROM favourites WHERE kind = ? AND ${match.text}
      ORDER BY NOT ${prefixMatch.text}, useCount DESC, searchKey
@@ -33,7 +34,7 @@ export function searchFavourites(
   { kind, query, mode, limit }: SuggestionSearch,
 ): Promise<Suggestion[]> {
   if (kind === 'company') {
-    const match = buildMatchCondition('detailSearchKey', query, mode);
+    const match = buildMatchCondition('detailSearchKey', parseSearchQuery(query), mode);
     return sql.getAllAsync<Suggestion>(
       `SELECT DISTINCT detail AS label, '' AS detail, 'manual' AS source, NULL AS favouriteId
        FROM favourites WHERE kind = 'person' AND detailSearchKey <> '' AND ${match.text}
@@ -41,7 +42,7 @@ export function searchFavourites(
       [...match.parameters, limit],
     );
   }
-  const match = buildMatchCondition('searchKey', query, mode);
+  const match = buildMatchCondition('searchKey', parseSearchQuery(query), mode);
   return sql.getAllAsync<Suggestion>(
     `SELECT label, detail, 'favourite' AS source, id AS favouriteId
      FROM favourites WHERE kind = ? AND ${match.text} ORDER BY useCount DESC, searchKey LIMIT ?`,
@@ -49,15 +50,14 @@ export function searchFavourites(
   );
 }
 
-export async function findDuplicateFavourite(
+export function findDuplicateFavourite(
   sql: SqlConnection,
   { kind, label, detail }: FavouriteInput,
 ): Promise<Favourite | null> {
-  const [favourite] = await sql.getAllAsync<Favourite>(
+  return sql.getFirstAsync<Favourite>(
     `SELECT ${COLUMNS} FROM favourites WHERE kind = ? AND identityKey = ?`,
     [kind, buildIdentityKey(label, detail)],
   );
-  return favourite ?? null;
 }
 
 /** Inserts or updates `favourite`, unless it duplicates another one. */

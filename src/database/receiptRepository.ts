@@ -1,31 +1,30 @@
-import type { Guest, Receipt, ReceiptFilter, ReceiptSummary } from '@/interfaces/models';
+import type { Receipt } from '@/interfaces/models';
 import type { SqlConnection } from '@/interfaces/storage';
-import { buildSearchKey } from '@/utils/search';
+import { buildReceiptSearchKey } from '@/utils/receiptSearch';
 
-import { replaceHistoryEntries } from './historyRepository';
-import { buildMatchCondition, joinConditions, upsertRow } from './statements';
+import { getRow, type JsonRow, upsertRow } from './statements';
+import { replaceUsedValues } from './usedValueRepository';
 
-export const RECEIPT_PAGE_SIZE = 30;
+type JsonField = 'guests' | 'favouriteToggles' | 'countedFavouriteIds';
 
-const SUMMARY_COLUMNS = `id, status, mealDate, placeName, placeAddress, occasion, hostName,
-  hostCompany, guests, totalText, tipText, totalCents, tipCents, currency, billPhotoUri, pdfUri,
-  signedAt, signingCity, revisionNumber, previousSignedAt, createdAt, updatedAt`;
+export type ReceiptTableRow = JsonRow<Omit<Receipt, 'isReopened'>, JsonField> & {
+  isReopened: number;
+  searchKey: string;
+};
 
-type Row<Model> = Omit<Model, 'guests'> & { guests: string };
-
-/** The sort key of the last receipt on the previous page. */
-export type ReceiptCursor = Pick<Receipt, 'mealDate' | 'createdAt' | 'id'>;
-
-function parseGuests(json: string): Guest[] {
-  return JSON.parse(json) as Guest[];
+export function decodeReceipt({ searchKey: _searchKey, ...row }: ReceiptTableRow): Receipt {
+  return {
+    ...row,
+    guests: JSON.parse(row.guests),
+    favouriteToggles: JSON.parse(row.favouriteToggles),
+    countedFavouriteIds: JSON.parse(row.countedFavouriteIds),
+    isReopened: row.isReopened === 1,
+  };
 }
 
 export async function findReceipt(sql: SqlConnection, id: string): Promise<Receipt | null> {
-  const [row] = await sql.getAllAsync<Row<Receipt>>(
-    `SELECT ${SUMMARY_COLUMNS}, signatureSvg FROM receipts WHERE id = ?`,
-    [id],
-  );
-  return row ? { ...row, guests: parseGuests(row.guests) } : null;
+  const row = await sql.getFirstAsync<ReceiptTableRow>('SELECT * FROM receipts WHERE id = ?', [id]);
+  return row && decodeReceipt(row);
 }
 
 export async function getReceipt(sql: SqlConnection, id: string): Promise<Receipt> {
@@ -34,70 +33,37 @@ export async function getReceipt(sql: SqlConnection, id: string): Promise<Receip
   return receipt;
 }
 
-/** Returns one page, newest first. */
-export async function listReceipts(
+/** Returns another receipt with the same date and total. */
+export async function findPossibleDuplicate(
   sql: SqlConnection,
-  filter: ReceiptFilter,
-  cursor: ReceiptCursor | null,
-): Promise<ReceiptSummary[]> {
-  const conditions = [buildMatchCondition('searchKey', filter.query, 'substring')];
-  if (filter.status) conditions.push({ text: 'status = ?', parameters: [filter.status] });
-  if (cursor) {
-    conditions.push({
-      text: '(mealDate, createdAt, id) < (?, ?, ?)',
-      parameters: [cursor.mealDate, cursor.createdAt, cursor.id],
-    });
-  }
-  const where = joinConditions(conditions, 'AND');
-  const rows = await sql.getAllAsync<Row<ReceiptSummary>>(
-    `SELECT ${SUMMARY_COLUMNS} FROM receipts WHERE ${where.text}
-     ORDER BY mealDate DESC, createdAt DESC, id DESC LIMIT ${RECEIPT_PAGE_SIZE}`,
-    where.parameters,
+  { id, mealDate, totalCents }: Receipt,
+): Promise<Receipt | null> {
+  const row = await sql.getFirstAsync<ReceiptTableRow>(
+    'SELECT * FROM receipts WHERE mealDate = ? AND totalCents = ? AND id <> ?',
+    [mealDate, totalCents, id],
   );
-  return rows.map((row) => ({ ...row, guests: parseGuests(row.guests) }));
+  return row && decodeReceipt(row);
 }
 
-/** Returns the ids of the drafts that have no place name, occasion or guest. */
-export async function listBlankDraftIds(sql: SqlConnection): Promise<string[]> {
+export async function listDraftIdsWithoutPlace(sql: SqlConnection): Promise<string[]> {
   const rows = await sql.getAllAsync<{ id: string }>(
-    "SELECT id FROM receipts WHERE status = 'draft' AND searchKey = ''",
+    "SELECT id FROM receipts WHERE status = 'draft' AND placeName = ''",
     [],
   );
   return rows.map(({ id }) => id);
 }
 
-export async function getLastSigningCity(sql: SqlConnection): Promise<string> {
-  const [row] = await sql.getAllAsync<{ signingCity: string }>(
-    'SELECT signingCity FROM receipts WHERE signedAt IS NOT NULL ORDER BY signedAt DESC LIMIT 1',
-    [],
-  );
-  return row?.signingCity ?? '';
-}
-
-/** Writes `receipt` together with the search key and the history entries derived from it. */
+/** Writes `receipt` together with the search key and the used values derived from it. */
 export async function saveReceipt(sql: SqlConnection, receipt: Receipt): Promise<void> {
-  const guestTexts = receipt.guests.flatMap(({ name, company }) => [name, company]);
-  await upsertRow(sql, 'receipts', {
-    ...receipt,
-    guests: JSON.stringify(receipt.guests),
-    searchKey: buildSearchKey([receipt.placeName, receipt.occasion, ...guestTexts]),
-  });
-  await replaceHistoryEntries(sql, receipt);
-}
-
-/** Has no effect if the receipt was edited or signed again after revision `revisionNumber`. */
-export async function markReceiptSent(
-  sql: SqlConnection,
-  id: string,
-  revisionNumber: number,
-): Promise<void> {
-  await sql.runAsync(
-    `UPDATE receipts SET status = 'sent', updatedAt = ?
-     WHERE id = ? AND revisionNumber = ? AND status = 'signed'`,
-    [new Date().toISOString(), id, revisionNumber],
-  );
+  await upsertRow(sql, 'receipts', { ...receipt, searchKey: buildReceiptSearchKey(receipt) });
+  await replaceUsedValues(sql, receipt);
 }
 
 export async function deleteReceiptRows(sql: SqlConnection, id: string): Promise<void> {
   await sql.runAsync('DELETE FROM receipts WHERE id = ?', [id]);
+}
+
+export async function countReceipts(sql: SqlConnection): Promise<number> {
+  return (await getRow<{ rowCount: number }>(sql, 'SELECT count(*) AS rowCount FROM receipts'))
+    .rowCount;
 }

@@ -1,4 +1,4 @@
-import { type MutationKey, useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,7 +8,6 @@ import type { Services } from '@/services/serviceContext';
 import { showToast } from '@/stores/toastStore';
 
 interface ActionOptions extends ErrorContext {
-  mutationKey?: MutationKey;
   /** The caller shows the failure, so no toast is needed. */
   hasInlineError?: boolean;
 }
@@ -21,13 +20,12 @@ export type ActionResult<Input = void, Output = void> = UseMutationResult<Output
 /** Wraps a use case that the user starts. A failure is reported and shown. */
 export function useAction<Input = void, Output = void>(
   action: (services: Services, input: Input) => Promise<Output>,
-  { mutationKey, hasInlineError, ...errorContext }: ActionOptions = {},
+  { hasInlineError, ...errorContext }: ActionOptions = {},
 ): ActionResult<Input, Output> {
   const { t } = useTranslation();
   const services = useServices();
   const isRunningRef = useRef(false);
   const mutation = useMutation({
-    mutationKey,
     mutationFn: (input: Input) => action(services, input),
     onError(error) {
       services.crashReporter.reportError(error, errorContext);

@@ -5,7 +5,12 @@ import { createInstance, type i18n } from 'i18next';
 
 import {
   MAX_AMOUNT_CENTS,
+  MAX_BILL_PAGE_COUNT,
+  MAX_BILL_PDF_BYTES,
+  MAX_BILL_PDF_PAGE_COUNT,
   MAX_GUEST_COUNT,
+  MAX_MAIL_ATTACHMENT_BYTES,
+  MAX_MAIL_ATTACHMENT_COUNT,
   MAX_OCCASION_LENGTH,
   MAX_TEXT_LENGTH,
   MIN_OCCASION_LENGTH,
@@ -33,6 +38,11 @@ export function createI18n(language: Language): i18n {
       escapeValue: false,
       defaultVariables: {
         maxAmount: formatCents(MAX_AMOUNT_CENTS, language),
+        maxPageCount: MAX_BILL_PAGE_COUNT,
+        maxPdfMegabytes: MAX_BILL_PDF_BYTES / 1e6,
+        maxPdfPageCount: MAX_BILL_PDF_PAGE_COUNT,
+        maxAttachmentCount: MAX_MAIL_ATTACHMENT_COUNT,
+        maxMailMegabytes: MAX_MAIL_ATTACHMENT_BYTES / 1e6,
         maxGuestCount: MAX_GUEST_COUNT,
         maxOccasionLength: MAX_OCCASION_LENGTH,
         maxTextLength: MAX_TEXT_LENGTH,

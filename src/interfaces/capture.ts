@@ -1,13 +1,20 @@
 import type { ComponentType, Ref } from 'react';
 
+import type { PictureEdit } from './bill';
+import type { Size } from './geometry';
 import type { Person } from './models';
 
 /** `undetermined`: the system can still show its prompt. `denied`: only its settings can grant it. */
 export type PermissionStatus = 'granted' | 'undetermined' | 'denied';
 
+/** A temporary file, and the edit that is yet to be applied to it. */
+export interface Photo {
+  uri: string;
+  edit: PictureEdit;
+}
+
 export interface CameraHandle {
-  /** Resolves to the URI of a temporary file. */
-  takePhoto(): Promise<string>;
+  takePhoto(): Promise<Photo>;
 }
 
 export interface ViewfinderProps {
@@ -24,20 +31,48 @@ export interface Camera {
   Viewfinder: ComponentType<ViewfinderProps>;
 }
 
+export interface LibraryPicture {
+  /** A temporary file. */
+  uri: string;
+  /** `false` if the system could not read a width and a height from the file. */
+  isPicture: boolean;
+  /** The calendar date in its EXIF data. */
+  takenOn: string | null;
+}
+
 export interface PhotoLibrary {
-  /** Resolves to the URI of a temporary file, or to `null` on cancel. */
-  pickPhoto(): Promise<string | null>;
-  /** Resolves to the photo that was picked after Android destroyed the app, if there is one. */
-  getPendingPhoto(): Promise<string | null>;
+  /** Resolves to no picture on cancel. Some Android pickers ignore `maxCount`. */
+  pickPictures(maxCount: number): Promise<LibraryPicture[]>;
+  /** Resolves to the pictures that were picked after Android destroyed the app. */
+  getPendingPictures(): Promise<LibraryPicture[]>;
+}
+
+export interface PickedFile {
+  /** A temporary copy. */
+  uri: string;
+  name: string;
+}
+
+export interface FilePicker {
+  /** Resolves to `null` on cancel. The file need not have the type `mimeType`. */
+  pickFile(mimeType: string): Promise<PickedFile | null>;
+}
+
+export interface PreparedPicture {
+  /** A temporary file. */
+  uri: string;
+  /** Only a picture with transparency is a PNG. */
+  extension: 'jpg' | 'png';
 }
 
 export interface ImageProcessor {
+  /** Resolves to a size that has the proportions of the upright picture. */
+  measurePicture(uri: string): Promise<Size>;
   /**
-   * Re-encodes `sourceUri` as an upright JPEG without metadata, rotated clockwise by
-   * `rotationDegrees` (a multiple of 90) and no larger than `MAX_PHOTO_PIXELS`. Resolves to the
-   * URI of a temporary file and leaves the source in place. Rejects if decoding fails.
+   * Applies `edit`, and encodes the result upright, without metadata and with at most
+   * `MAX_PHOTO_PIXELS`. Leaves the source in place. Resolves to `null` if decoding fails.
    */
-  normalizePhoto(sourceUri: string, rotationDegrees: number): Promise<string>;
+  preparePicture(uri: string, edit: PictureEdit): Promise<PreparedPicture | null>;
 }
 
 export type ContactPickResult =

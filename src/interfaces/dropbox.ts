@@ -1,7 +1,9 @@
-import type { PermanentUploadError, TransientUploadError } from './models';
+import type { PermanentUploadError, TransientUploadError } from './dispatch';
 
 export type LinkResult =
-  { outcome: 'linked'; accountName: string } | { outcome: 'cancelled' } | { outcome: 'failed' };
+  | { outcome: 'linked'; accountId: string; accountName: string }
+  | { outcome: 'cancelled' }
+  | { outcome: 'failed' };
 
 export type UploadResult =
   | { outcome: 'done'; remotePath: string }
@@ -16,6 +18,9 @@ export interface DropboxClient {
   unlinkAccount(): Promise<void>;
   /** `false` if no token is readable, which includes the time after an `unauthorized` upload. */
   hasToken(): Promise<boolean>;
-  /** Never overwrites: the result's `remotePath` differs from the argument if that was taken. */
-  uploadFile(remotePath: string, bytes: Uint8Array): Promise<UploadResult>;
+  /**
+   * Never overwrites: the result's `remotePath` differs from the argument if another file has that
+   * path. Repeating a call files no second copy. An abort results in a transient failure.
+   */
+  uploadFile(remotePath: string, bytes: Uint8Array, signal: AbortSignal): Promise<UploadResult>;
 }

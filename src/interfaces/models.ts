@@ -1,3 +1,5 @@
+import type { PreparationState } from './bill';
+
 export type Language = 'de' | 'en';
 
 export const RECEIPT_STATUSES = ['draft', 'complete', 'signed', 'sent'] as const;
@@ -17,8 +19,7 @@ export interface Guest extends Person {
   source: GuestSource;
 }
 
-/** The receipt fields that the editor's autosave writes. Amounts are the text as typed. */
-export interface ReceiptEntry {
+export interface MealValues {
   /** Local calendar date, `YYYY-MM-DD`. */
   mealDate: string;
   placeName: string;
@@ -27,8 +28,31 @@ export interface ReceiptEntry {
   hostName: string;
   hostCompany: string;
   guests: Guest[];
+}
+
+/** The state of the editor's "Add to favourites" and "Save as favourite" switches. */
+export interface FavouriteToggles {
+  place: boolean;
+  occasion: boolean;
+  guestIds: string[];
+}
+
+/** The amounts in euros, as typed. */
+export interface AmountTexts {
   totalText: string;
   tipText: string;
+  /** Empty unless the user edited it after the tip, which is then calculated from it. */
+  paidText: string;
+}
+
+/** What the user enters in the editor's form. */
+export interface ReceiptEntry extends MealValues, AmountTexts {
+  /** The local date on which `mealDate` was set. After travelling west it can be after today. */
+  dateEnteredOn: string;
+  /** The bill's original amount and currency code. Both are empty for a bill in euros. */
+  foreignAmountText: string;
+  foreignCurrency: string;
+  favouriteToggles: FavouriteToggles;
 }
 
 export interface Receipt extends ReceiptEntry {
@@ -39,30 +63,35 @@ export interface Receipt extends ReceiptEntry {
   /** `null` while `tipText` does not parse. An empty `tipText` is 0. */
   tipCents: number | null;
   currency: 'EUR';
-  /** Relative to the document directory. */
-  billPhotoUri: string | null;
-  /** Relative to the document directory. */
-  pdfUri: string | null;
-  signatureSvg: string | null;
-  signedAt: string | null;
-  signingCity: string;
-  /** Number of signings so far. */
+  /** `null` until the user types a town for this receipt. */
+  signingCity: string | null;
+  /** The revision that holds the signature and the PDF. `null` while the receipt is editable. */
+  currentRevisionId: string | null;
+  /** The number of the latest revision, or 0 before the first signing. */
   revisionNumber: number;
-  previousSignedAt: string | null;
+  /** True from "Edit" until the next change or check. */
+  isReopened: boolean;
+  /** The favourites whose `useCount` includes this receipt. */
+  countedFavouriteIds: string[];
   createdAt: string;
+  /** `createdAt` with the UTC offset at which it was recorded. */
+  createdAtLocal: string;
+  /** The time of the last change to the content. A dispatch is not such a change. */
   updatedAt: string;
 }
 
-export interface SignedReceipt extends Receipt {
+/** The sums over the current revisions of a month. */
+export interface MonthTotals {
+  signedCount: number;
   totalCents: number;
   tipCents: number;
-  billPhotoUri: string;
-  pdfUri: string;
-  signatureSvg: string;
-  signedAt: string;
 }
 
-export type ReceiptSummary = Omit<Receipt, 'signatureSvg'>;
+export interface ReceiptListItem extends Receipt {
+  pageStates: PreparationState[];
+  hasFailedUpload: boolean;
+  monthTotals: MonthTotals;
+}
 
 export interface ReceiptFilter {
   query: string;
@@ -96,41 +125,18 @@ export interface Suggestion {
   source: GuestSource;
 }
 
-/** Channels that hand the PDF to a system dialog. */
-export type HandoverChannel = 'email' | 'print' | 'share';
-export type DispatchChannel = HandoverChannel | 'dropbox';
-
-export type TransientUploadError = 'network' | 'rateLimited' | 'server';
-export type PermanentUploadError = 'insufficientSpace' | 'invalidPath' | 'noPermission' | 'refused';
-
-type DispatchError =
-  | TransientUploadError
-  | PermanentUploadError
-  | 'cancelled'
-  | 'fileMissing'
-  | 'noMailAccount'
-  | 'unexpected';
-
-export interface Dispatch {
-  id: string;
-  receiptId: string;
-  revisionNumber: number;
-  channel: DispatchChannel;
-  status: 'pending' | 'done' | 'failed';
-  remotePath: string | null;
-  error: DispatchError | null;
-  attemptCount: number;
-  nextAttemptAt: string | null;
-  at: string;
-}
-
 export interface Settings {
   hostName: string;
   hostCompany: string;
   defaultEmail: string;
   dropboxLinked: boolean;
+  dropboxAccountId: string;
   dropboxAccountName: string;
   dropboxFolder: string;
-  /** The receipt for which the photo library was last opened. See `recoverPendingPhoto`. */
+  /** The receipt for which the photo library was last opened. See `recoverPickedPictures`. */
   pendingPhotoReceiptId: string | null;
+  lastTypedCity: string;
+  lastBackupAt: string | null;
+  /** How many receipts were in no backup when the user dismissed the reminder. */
+  dismissedReminderCount: number;
 }

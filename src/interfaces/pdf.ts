@@ -9,8 +9,9 @@ export interface PdfRenderer {
 
 export interface PdfViewProps {
   uri: string;
+  isFirstPageOnly?: boolean;
   /** Also called after loading. `pageNumber` starts at 1. */
-  onPageChange: (pageNumber: number, pageCount: number) => void;
+  onPageChange?: (pageNumber: number, pageCount: number) => void;
   onError: () => void;
 }
 

@@ -1,4 +1,5 @@
-import type { DispatchChannel, Language } from './models';
+import type { DispatchChannel } from './dispatch';
+import type { Language } from './models';
 
 export type Unsubscribe = () => void;
 
@@ -25,7 +26,11 @@ export interface System {
   getLanguage(): Language;
   /** Keeps a phone in portrait orientation. The lock belongs to the current Android activity. */
   lockPhoneOrientation(): Unsubscribe;
+  /** The size above which the system stops its cloud backup of the app, if there is one. */
+  cloudBackupQuotaBytes: number | null;
   createUuid(): string;
+  /** Resolves to the hexadecimal digest. */
+  computeMd5(bytes: Uint8Array): Promise<string>;
   hideSplashScreen(): void;
   openAppSettings(): Promise<void>;
   playSuccessHaptic(): Promise<void>;

@@ -8,8 +8,9 @@ import { CameraScreen } from '@/screens/CameraScreen';
 import { DetailScreen } from '@/screens/DetailScreen';
 import { EditorScreen } from '@/screens/EditorScreen';
 import { FavouritesScreen } from '@/screens/FavouritesScreen';
+import { MonthScreen } from '@/screens/MonthScreen';
+import { PageScreen } from '@/screens/PageScreen';
 import { PdfScreen } from '@/screens/PdfScreen';
-import { PhotoScreen } from '@/screens/PhotoScreen';
 import { ReceiptsScreen } from '@/screens/ReceiptsScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
 import { SignatureScreen } from '@/screens/SignatureScreen';
@@ -46,6 +47,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Editor" component={EditorScreen} />
         <Stack.Screen name="Detail" component={DetailScreen} />
+        <Stack.Screen name="Month" component={MonthScreen} />
         {/*
           Cards, because iOS can freeze if a modal closes while the screen below it is replaced.
           From iOS 26 the back swipe works on the whole screen and would interrupt a drag.
@@ -58,7 +60,7 @@ export function RootNavigator(): ReactElement {
         >
           <Stack.Screen name="Signature" component={SignatureScreen} />
           <Stack.Screen name="Camera" component={CameraScreen} />
-          <Stack.Screen name="Photo" component={PhotoScreen} />
+          <Stack.Screen name="Page" component={PageScreen} />
           <Stack.Screen name="Pdf" component={PdfScreen} />
         </Stack.Group>
       </Stack.Navigator>

@@ -9,12 +9,14 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  Editor: { receiptId: string; isNew?: boolean };
+  Editor: { receiptId: string; isNew?: boolean; fieldToFocus?: 'totalText' | 'occasion' };
   Camera: { receiptId: string };
-  Photo: { receiptId: string };
+  Page: { receiptId: string; pageId: string };
   Signature: { receiptId: string };
   Detail: { receiptId: string };
-  Pdf: { uri: string; title: string };
+  Pdf: { revisionId: string; isReplaced: boolean };
+  /** `month` has the form `YYYY-MM`. */
+  Month: { month: string };
 };
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -1,4 +1,5 @@
 import { QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import throttle from 'lodash/throttle';
 import { createContext, type ReactElement, type ReactNode, use, useEffect, useState } from 'react';
 
 import type { Services } from '@/services/serviceContext';
@@ -7,6 +8,9 @@ interface ServicesProviderProps {
   services: Services;
   children: ReactNode;
 }
+
+/** A run of commits, such as a queue of uploads, reloads the screens at most this often. */
+const RELOAD_INTERVAL_MS = 100;
 
 const ServicesContext = createContext<Services | null>(null);
 
@@ -24,10 +28,10 @@ function createQueryClient({ crashReporter }: Services): QueryClient {
 export function ServicesProvider({ services, children }: ServicesProviderProps): ReactElement {
   const [queryClient] = useState(() => createQueryClient(services));
 
-  useEffect(
-    () => services.database.subscribeToCommits(() => void queryClient.invalidateQueries()),
-    [services, queryClient],
-  );
+  useEffect(() => {
+    const reloadQueries = throttle(() => void queryClient.invalidateQueries(), RELOAD_INTERVAL_MS);
+    return services.database.subscribeToChanges(reloadQueries);
+  }, [services, queryClient]);
 
   return (
     <ServicesContext value={services}>

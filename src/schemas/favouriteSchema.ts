@@ -2,17 +2,24 @@ import { z } from 'zod';
 
 import type { Person } from '@/interfaces/models';
 
-import { createRequiredTextSchema, occasionSchema, optionalTextSchema } from './fields';
+import {
+  addressSchema,
+  createRequiredTextSchema,
+  occasionSchema,
+  optionalTextSchema,
+} from './fields';
+
+export const personSchema = z.object({
+  name: createRequiredTextSchema('nameMissing'),
+  company: optionalTextSchema,
+});
 
 /** The rules for a person, a place and an occasion, as a favourite and on a receipt. */
 export const favouriteSchemas = {
-  person: z.object({
-    label: createRequiredTextSchema('nameMissing'),
-    detail: optionalTextSchema,
-  }),
+  person: z.object({ label: personSchema.shape.name, detail: personSchema.shape.company }),
   place: z.object({
     label: createRequiredTextSchema('placeNameMissing'),
-    detail: createRequiredTextSchema('placeAddressMissing'),
+    detail: addressSchema,
   }),
   occasion: z.object({
     label: occasionSchema,
@@ -22,6 +29,6 @@ export const favouriteSchemas = {
 
 export type FavouriteValues = z.infer<typeof favouriteSchemas.person>;
 
-export function isValidPerson({ name, company }: Person): boolean {
-  return favouriteSchemas.person.safeParse({ label: name, detail: company }).success;
+export function isValidPerson(person: Person): boolean {
+  return personSchema.safeParse(person).success;
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { MAX_OCCASION_LENGTH, MAX_TEXT_LENGTH, MIN_OCCASION_LENGTH } from '@/constants/limits';
 import type { Translation } from '@/i18n/en';
+import { cleanAddress } from '@/utils/address';
 import { cleanText } from '@/utils/text';
 
 export type ValidationKey = keyof Translation['validation'];
@@ -23,3 +24,9 @@ export const occasionSchema = textSchema
   .min(1, asValidationKey('occasionMissing'))
   .min(MIN_OCCASION_LENGTH, asValidationKey('occasionTooShort'))
   .max(MAX_OCCASION_LENGTH, asValidationKey('occasionTooLong'));
+
+export const addressSchema = z
+  .string()
+  .overwrite(cleanAddress)
+  .min(1, asValidationKey('placeAddressMissing'))
+  .max(MAX_TEXT_LENGTH, asValidationKey('textTooLong'));

@@ -1,31 +1,52 @@
-import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 import { z } from 'zod';
 
 import { MAX_GUEST_COUNT } from '@/constants/limits';
-import type { Guest } from '@/interfaces/models';
+import type { PageState } from '@/interfaces/bill';
+import type { FavouriteToggles, Guest, ReceiptEntry } from '@/interfaces/models';
 import { getToday } from '@/utils/calendarDate';
-import { parseOptionalAmount } from '@/utils/money';
 import { buildPersonKey, listParticipants } from '@/utils/participants';
 
+import { findAmountErrors } from './amountRules';
 import { favouriteSchemas, isValidPerson } from './favouriteSchema';
-import { createRequiredTextSchema, occasionSchema, optionalTextSchema, asValidationKey } from './fields';
+import {
+  addressSchema,
+  asValidationKey,
+  createRequiredTextSchema,
+  occasionSchema,
+  optionalTextSchema,
+  type ValidationKey,
+} from './fields';
 
-const amountSchema = z.string().superRefine((text, context) => {
-  const { error } = parseOptionalAmount(text);
-  if (error) context.addIssue({ code: 'custom', message: asValidationKey(error) });
-});
+/** In the order in which the editor shows them. */
+const CHECKED_FIELDS = [
+  'bill',
+  'mealDate',
+  'foreignAmountText',
+  'foreignCurrency',
+  'totalText',
+  'paidText',
+  'tipText',
+  'placeName',
+  'placeAddress',
+  'occasion',
+  'hostName',
+  'hostCompany',
+  'guests',
+] as const;
+
+export type CheckedField = (typeof CHECKED_FIELDS)[number];
 
 const fieldsSchema = z.object({
-  billPhotoUri: z
-    .string()
-    .nullable()
-    .refine((uri): boolean => uri !== null, asValidationKey('photoMissing')),
-  mealDate: z.iso
-    .date(asValidationKey('dateMissing'))
-    .refine((date) => date <= getToday(), asValidationKey('dateInFuture')),
+  mealDate: z.iso.date(asValidationKey('dateMissing')),
+  dateEnteredOn: z.string(),
+  foreignAmountText: z.string(),
+  foreignCurrency: z.string(),
+  totalText: z.string(),
+  paidText: z.string(),
+  tipText: z.string(),
   placeName: favouriteSchemas.place.shape.label,
-  placeAddress: favouriteSchemas.place.shape.detail,
+  placeAddress: addressSchema,
   occasion: occasionSchema,
   hostName: createRequiredTextSchema('hostMissing'),
   hostCompany: optionalTextSchema,
@@ -34,36 +55,38 @@ const fieldsSchema = z.object({
     .min(1, asValidationKey('guestsMissing'))
     .max(MAX_GUEST_COUNT, asValidationKey('tooManyGuests'))
     .refine((guests) => guests.every(isValidPerson), asValidationKey('guestInvalid')),
-  totalText: amountSchema
-    .refine((text) => text.trim() !== '', asValidationKey('totalMissing'))
-    .refine((text) => parseOptionalAmount(text).cents !== 0, asValidationKey('totalZero')),
-  tipText: amountSchema,
+  favouriteToggles: z.custom<FavouriteToggles>(),
 });
 
-type CheckedFields = z.infer<typeof fieldsSchema>;
-export type CheckedField = keyof CheckedFields;
-
-/** In the order in which the editor shows them. */
-export const CHECKED_FIELDS: CheckedField[] = fieldsSchema.keyof().options;
-
-function isTipWithinTotal({ totalText, tipText }: CheckedFields): boolean {
-  const totalCents = parseOptionalAmount(totalText).cents;
-  const tipCents = parseOptionalAmount(tipText).cents;
-  // An amount that is missing or invalid has its own message.
-  return !totalCents || !tipCents || tipCents <= totalCents;
+function isDateInFuture({ mealDate, dateEnteredOn }: ReceiptEntry): boolean {
+  return mealDate > dateEnteredOn && mealDate > getToday();
 }
 
-function hasUniqueParticipants(fields: CheckedFields): boolean {
-  const participants = listParticipants(fields);
+function hasUniqueParticipants(entry: ReceiptEntry): boolean {
+  const participants = listParticipants(entry);
   return uniqBy(participants, buildPersonKey).length === participants.length;
 }
 
-/** The completeness check. */
-export const receiptSchema = fieldsSchema
-  .refine(isTipWithinTotal, { path: ['tipText'], error: asValidationKey('tipTooHigh') })
-  .refine(hasUniqueParticipants, { path: ['guests'], error: asValidationKey('hostIsGuest') });
+/** The part of the completeness check that concerns the form. */
+export const receiptSchema = fieldsSchema.superRefine((entry, context) => {
+  const errorByField: Partial<Record<CheckedField, ValidationKey | null>> = {
+    ...findAmountErrors(entry),
+    mealDate: isDateInFuture(entry) ? 'dateInFuture' : null,
+    guests: hasUniqueParticipants(entry) ? null : 'hostIsGuest',
+  };
+  for (const [field, message] of Object.entries(errorByField)) {
+    if (message) context.addIssue({ code: 'custom', path: [field], message });
+  }
+});
 
-export function listFailingFields(fields: CheckedFields): CheckedField[] {
-  const issues = receiptSchema.safeParse(fields).error?.issues ?? [];
-  return uniq(issues.map((issue) => issue.path[0] as CheckedField));
+function isBillComplete(pageStates: PageState[]): boolean {
+  return pageStates.length > 0 && pageStates.every((state) => state === 'ready');
+}
+
+/** The completeness check. */
+export function listFailingFields(entry: ReceiptEntry, pageStates: PageState[]): CheckedField[] {
+  const issues = receiptSchema.safeParse(entry).error?.issues ?? [];
+  return CHECKED_FIELDS.filter((field) =>
+    field === 'bill' ? !isBillComplete(pageStates) : issues.some(({ path }) => path[0] === field),
+  );
 }

@@ -6,43 +6,58 @@ import { CaptureView } from '@/components/camera/CaptureView';
 import { PhotoPreview } from '@/components/camera/PhotoPreview';
 import { DarkScreen } from '@/components/ui/DarkScreen';
 import { IconButton } from '@/components/ui/IconButton';
-import { useAttachPhoto, usePickLibraryPhoto } from '@/hooks/bill/useBillPhoto';
+import { useBillPages } from '@/hooks/bill/useBillPages';
 import { useCameraPermission } from '@/hooks/bill/useCameraPermission';
+import { useAction } from '@/hooks/useAction';
+import type { PageRefusal } from '@/interfaces/bill';
+import type { Photo } from '@/interfaces/capture';
 import type { ScreenProps } from '@/navigation/routes';
-import type { PhotoSource } from '@/services/bill/photos';
+import { addLibraryPictures, addPhoto } from '@/services/bill/addPages';
+import { showToast } from '@/stores/toastStore';
 
 export function CameraScreen({ route, navigation }: ScreenProps<'Camera'>): ReactElement {
   const { t } = useTranslation();
   const { receiptId } = route.params;
   const { status, requestPermission } = useCameraPermission();
-  const [photo, setPhoto] = useState<PhotoSource | null>(null);
+  const [photo, setPhoto] = useState<Photo | null>(null);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [isUnavailable, setIsUnavailable] = useState(false);
-  const attachPhoto = useAttachPhoto(receiptId);
-  const pickLibraryPhoto = usePickLibraryPhoto(receiptId, setPhoto);
+  const isFirstPage = useBillPages(receiptId).data?.length === 0;
   const cameraState = isUnavailable ? 'unavailable' : status;
 
-  function acceptPhoto(acceptedPhoto: PhotoSource): void {
-    // The editor shows the progress, so the user can go on meanwhile.
-    attachPhoto(acceptedPhoto);
-    if (navigation.isFocused()) navigation.goBack();
+  /** The editor shows how the new pages are prepared, so the user can go on meanwhile. */
+  function returnToEditor([refusal]: PageRefusal[], fieldToFocus?: 'totalText'): void {
+    if (refusal) showToast(t(`bill.refusal.${refusal}`));
+    if (navigation.isFocused())
+      navigation.popTo('Editor', { receiptId, fieldToFocus }, { merge: true });
   }
 
-  if (photo) {
-    return (
-      <DarkScreen title={t('camera.previewTitle')}>
-        <PhotoPreview photo={photo} onChange={setPhoto} onAccept={acceptPhoto} />
-      </DarkScreen>
-    );
-  }
+  const { runOnce: acceptPhoto } = useAction(
+    async (services, acceptedPhoto: Photo) =>
+      returnToEditor(
+        await addPhoto(services, receiptId, acceptedPhoto),
+        isFirstPage ? 'totalText' : undefined,
+      ),
+    { receiptId },
+  );
+
+  const { runOnce: openLibrary } = useAction(
+    async (services) => {
+      const refusals = await addLibraryPictures(services, receiptId);
+      if (refusals) returnToEditor(refusals);
+    },
+    { receiptId },
+  );
+
+  if (photo) return <PhotoPreview photo={photo} onChange={setPhoto} onAccept={acceptPhoto} />;
   if (cameraState !== 'granted') {
     return (
-      <DarkScreen title={t('photo.capture')}>
+      <DarkScreen title={t('bill.source.camera')}>
         {cameraState && (
           <CameraBlocked
             reason={cameraState}
             onRequestPermission={requestPermission}
-            onOpenLibrary={pickLibraryPhoto}
+            onOpenLibrary={openLibrary}
           />
         )}
       </DarkScreen>
@@ -50,7 +65,7 @@ export function CameraScreen({ route, navigation }: ScreenProps<'Camera'>): Reac
   }
   return (
     <DarkScreen
-      title={t('photo.capture')}
+      title={t('bill.source.camera')}
       action={
         <IconButton
           icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
@@ -64,7 +79,7 @@ export function CameraScreen({ route, navigation }: ScreenProps<'Camera'>): Reac
         isTorchOn={isTorchOn}
         onCapture={setPhoto}
         onUnavailable={() => setIsUnavailable(true)}
-        onOpenLibrary={pickLibraryPhoto}
+        onOpenLibrary={openLibrary}
       />
     </DarkScreen>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ListNotice } from '@/components/receipts/ListNotice';
 import { NoReceipts } from '@/components/receipts/NoReceipts';
 import { renderReceiptCell } from '@/components/receipts/ReceiptCell';
 import { StatusFilter } from '@/components/receipts/StatusFilter';
@@ -11,7 +12,7 @@ import { PagedList } from '@/components/ui/PagedList';
 import { SearchField } from '@/components/ui/SearchField';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { useReceiptList } from '@/hooks/receipts/useReceiptList';
-import { useReceiptFilterStore } from '@/stores/receiptFilterStore';
+import { isFilterActive, useReceiptFilterStore } from '@/stores/receiptFilterStore';
 import { layout } from '@/styles/layout';
 
 export function ReceiptsScreen(): ReactElement {
@@ -19,7 +20,7 @@ export function ReceiptsScreen(): ReactElement {
   const { query, status, setQuery, clearFilter } = useReceiptFilterStore();
   const receiptList = useReceiptList({ query, status });
   // Placeholder data is the result of the previous filter.
-  const isFiltered = query !== '' || status !== null || receiptList.isPlaceholderData;
+  const isFiltered = isFilterActive({ query, status }) || receiptList.isPlaceholderData;
   const hasNoReceipts = !isFiltered && receiptList.data?.length === 0;
 
   const noMatch = (
@@ -51,6 +52,7 @@ export function ReceiptsScreen(): ReactElement {
         query={receiptList}
         filterKey={`${status} ${query}`}
         emptyState={hasNoReceipts ? <NoReceipts /> : noMatch}
+        Header={ListNotice}
         contentStyle={layout.tabContent}
         renderItem={renderReceiptCell}
       />

@@ -1,8 +1,8 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { BackupSection } from '@/components/settings/BackupSection';
 import { DropboxRows } from '@/components/settings/DropboxRows';
 import { SettingRow } from '@/components/settings/SettingRow';
 import { AppText } from '@/components/ui/AppText';
@@ -11,23 +11,15 @@ import { Divider } from '@/components/ui/Divider';
 import { LoadError } from '@/components/ui/LoadError';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { TabHeader } from '@/components/ui/TabHeader';
-import { getSettings } from '@/database/settingsRepository';
+import { useSettings } from '@/hooks/useSettings';
 import { useServices } from '@/providers/ServicesProvider';
 import { layout } from '@/styles/layout';
 import { spacing } from '@/styles/theme';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { database, system } = useServices();
-  const {
-    data: settings,
-    isSuccess,
-    isError,
-    refetch,
-  } = useQuery({
-    queryKey: ['settings'],
-    queryFn: () => database.read(getSettings),
-  });
+  const { system } = useServices();
+  const { data: settings, isSuccess, isError, refetch } = useSettings();
 
   return (
     <>
@@ -49,6 +41,7 @@ export function SettingsScreen(): ReactElement {
           <Card hasRows>
             <DropboxRows settings={settings} />
           </Card>
+          <BackupSection />
           <AppText variant="caption" color="mutedText" isCentered style={styles.version}>
             {t('settings.version', { version: system.appVersion })}
           </AppText>

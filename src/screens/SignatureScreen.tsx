@@ -1,48 +1,58 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { MealSummary } from '@/components/receipts/MealSummary';
 import { SigningArea } from '@/components/signature/SigningArea';
 import { SigningCityCard } from '@/components/signature/SigningCityCard';
-import { SigningSummary } from '@/components/signature/SigningSummary';
+import { SigningNoteView } from '@/components/signature/SigningNoteView';
+import { Card } from '@/components/ui/Card';
 import { ScreenLoader } from '@/components/ui/ScreenLoader';
 import { StackHeader } from '@/components/ui/StackHeader';
-import { getReceipt } from '@/database/receiptRepository';
+import { useSigningPreview } from '@/hooks/receipts/useReceipt';
 import { useSignReceipt } from '@/hooks/receipts/useSignReceipt';
 import { useBreakpoints } from '@/hooks/ui/useBreakpoints';
-import type { Receipt } from '@/interfaces/models';
 import type { ScreenProps } from '@/navigation/routes';
-import { useServices } from '@/providers/ServicesProvider';
-import { suggestSigningCity } from '@/services/receipts/signing';
+import type { SigningPreview } from '@/services/receipts/signingPreview';
+import { spacing } from '@/styles/theme';
 
-function SignatureContent({ receipt }: { receipt: Receipt }): ReactElement {
+function SignatureContent({ receipt, signingCity, notes }: SigningPreview): ReactElement {
   const { t } = useTranslation();
   const { isShort } = useBreakpoints();
-  const signing = useSignReceipt(receipt.id, receipt.signingCity);
+  const signing = useSignReceipt(receipt.id, signingCity);
+  const noteViews = notes.map((note) => (
+    <SigningNoteView key={note.type} receiptId={receipt.id} note={note} />
+  ));
+
   return (
     <>
-      <StackHeader title={t('signature.title')} subtitle={t('signature.subtitle')} />
+      <StackHeader
+        title={t('signature.title')}
+        subtitle={t('signature.subtitle', { count: notes.length })}
+      />
       <SigningArea signerName={receipt.hostName} signing={signing}>
-        {!isShort && <SigningSummary receipt={receipt} />}
-        <SigningCityCard form={signing.form} />
+        {isShort ? (
+          noteViews
+        ) : (
+          <Card style={styles.card}>
+            <MealSummary values={receipt} isOccasionHidden={notes.length > 0} />
+            {noteViews}
+          </Card>
+        )}
+        <SigningCityCard {...signing} />
       </SigningArea>
     </>
   );
 }
 
 export function SignatureScreen({ route }: ScreenProps<'Signature'>): ReactElement {
-  const services = useServices();
-  const query = useQuery({
-    queryKey: ['receiptToSign', route.key],
-    queryFn: async () => {
-      const receipt = await services.database.read((sql) =>
-        getReceipt(sql, route.params.receiptId),
-      );
-      return { ...receipt, signingCity: await suggestSigningCity(services, receipt) };
-    },
-    staleTime: 'static',
-  });
+  const query = useSigningPreview(route.params.receiptId);
+
   return (
-    <ScreenLoader query={query}>{(receipt) => <SignatureContent receipt={receipt} />}</ScreenLoader>
+    <ScreenLoader query={query}>{(preview) => <SignatureContent {...preview} />}</ScreenLoader>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+});

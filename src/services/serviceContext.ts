@@ -7,11 +7,10 @@ import type { UploadQueueStore } from '@/stores/uploadQueueStore';
 
 export interface ServiceContext extends Adapters {
   database: Database;
-  /**
-   * Held for the whole of a use case that changes a receipt's content or files, so that such use
-   * cases take effect in the order in which the user started them.
-   */
+  /** See `withReceiptLock`. */
   receiptMutex: Mutex;
+  /** Orders the slow work on bill pages. Its holder may take the receipt lock, but not vice versa. */
+  billMutex: Mutex;
 }
 
 /** Uploads the pending Dropbox dispatches one at a time, oldest first. */
@@ -25,4 +24,20 @@ export interface UploadQueue {
 
 export interface Services extends ServiceContext {
   uploadQueue: UploadQueue;
+}
+
+type UseCase<Parameters extends unknown[], Result> = (
+  context: ServiceContext,
+  ...parameters: Parameters
+) => Promise<Result>;
+
+/**
+ * Wraps a use case that changes a receipt's content or files, so that such use cases take effect in
+ * the order in which they were started. The lock is not reentrant: one must not call another.
+ */
+export function withReceiptLock<Parameters extends unknown[], Result>(
+  useCase: UseCase<Parameters, Result>,
+): UseCase<Parameters, Result> {
+  return (context, ...parameters) =>
+    context.receiptMutex.runExclusive(() => useCase(context, ...parameters));
 }

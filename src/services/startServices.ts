@@ -1,37 +1,49 @@
 import { Mutex } from 'async-mutex';
 
+import { deleteRemovedPages, listPreparingPages } from '@/database/billPageRepository';
 import { openDatabase } from '@/database/database';
-import { listBlankDraftIds } from '@/database/receiptRepository';
+import { listDraftIdsWithoutPlace } from '@/database/receiptRepository';
 import type { Adapters } from '@/interfaces/adapters';
 import { memoizeSuccess } from '@/utils/memoizeSuccess';
 
-import { recoverPendingPhoto } from './bill/photos';
-import { deleteUnreferencedFiles } from './files/receiptFiles';
+import { recoverPickedPictures } from './bill/addPages';
+import { resumePreparations } from './bill/preparePages';
+import { limitCloudBackup } from './files/limitCloudBackup';
+import { deleteUnreferencedFiles } from './files/storedFiles';
 import { discardUntouchedDraft } from './receipts/drafts';
 import { deleteOrphanedToken } from './sending/dropboxAccount';
 import { createUploadQueue } from './sending/uploadQueue';
-import type { ServiceContext, Services } from './serviceContext';
+import { type ServiceContext, type Services, withReceiptLock } from './serviceContext';
 
-async function discardUntouchedDrafts(context: ServiceContext): Promise<void> {
-  for (const receiptId of await context.database.read(listBlankDraftIds)) {
-    await discardUntouchedDraft(context, receiptId);
-  }
-}
+const deleteLeftovers = withReceiptLock(async (context): Promise<void> => {
+  await context.database.write(async (sql) => {
+    await deleteRemovedPages(sql);
+    for (const receiptId of await listDraftIdsWithoutPlace(sql))
+      await discardUntouchedDraft(sql, receiptId);
+  });
+  await deleteUnreferencedFiles(context);
+});
 
 /** Finishes what the previous run left behind. A failing step does not prevent the start. */
 async function recoverPreviousRun(context: ServiceContext): Promise<void> {
   const { reportError } = context.crashReporter;
-  // First, because the later steps would delete the photo's temporary file and its blank draft.
-  await recoverPendingPhoto(context).catch(reportError);
-  await discardUntouchedDrafts(context).catch(reportError);
-  await context.receiptMutex.runExclusive(() => deleteUnreferencedFiles(context));
+  const interruptedPages = await context.database.read(listPreparingPages);
+  // First, because the later steps would delete the pictures' temporary files and their draft.
+  await recoverPickedPictures(context).catch(reportError);
   await context.fileStore.deleteTemporaryFiles().catch(reportError);
+  await deleteLeftovers(context).catch(reportError);
+  await resumePreparations(context, interruptedPages).catch(reportError);
   await deleteOrphanedToken(context).catch(reportError);
 }
 
 export async function startServices(adapters: Adapters): Promise<Services> {
-  const database = await openDatabase(await adapters.openSqlConnection());
-  const context: ServiceContext = { ...adapters, database, receiptMutex: new Mutex() };
+  const database = await openDatabase(await adapters.openSqlConnection(), adapters.fileStore);
+  const context: ServiceContext = {
+    ...adapters,
+    database,
+    receiptMutex: new Mutex(),
+    billMutex: new Mutex(),
+  };
   await recoverPreviousRun(context);
   return { ...context, uploadQueue: createUploadQueue(context) };
 }
@@ -46,6 +58,10 @@ export function createServiceLoader(adapters: Adapters): () => Promise<Services>
   return memoizeSuccess(async () => {
     const services = await startServices({ ...adapters, openSqlConnection });
     services.uploadQueue.startProcessing();
+    // The system backs up an app only while it is in the background.
+    adapters.system.subscribeToBackground(() =>
+      limitCloudBackup(services).catch(adapters.crashReporter.reportError),
+    );
     return services;
   });
 }

@@ -16,3 +16,7 @@ export const useReceiptFilterStore = create<ReceiptFilterState>((set) => ({
   setStatus: (status) => set({ status }),
   clearFilter: () => set(EMPTY_FILTER),
 }));
+
+export function isFilterActive({ query, status }: ReceiptFilter): boolean {
+  return query !== '' || status !== null;
+}

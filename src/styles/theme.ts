@@ -20,7 +20,7 @@ export const colors = {
   accentStrong: '#00A844',
   divider: '#ECEEF0',
   danger: '#C62828',
-  dangerTint: '#FEF5F5',
+  dangerTint: '#FDECEC',
   onDanger: '#FFFFFF',
   warning: '#7A4A00',
   warningTint: '#FFF2D9',

@@ -1,3 +1,4 @@
+import { format } from 'date-fns/format';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -13,4 +14,19 @@ export function parseCalendarDate(calendarDate: string): Date {
 
 export function getToday(): string {
   return toCalendarDate(new Date());
+}
+
+/** Returns `YYYY-MM`. */
+export function getMonth(calendarDate: string): string {
+  return calendarDate.slice(0, 'YYYY-MM'.length);
+}
+
+/** Returns an ISO timestamp in local time, with its UTC offset. */
+export function toLocalTimestamp(instant: Date): string {
+  return format(instant, "yyyy-MM-dd'T'HH:mm:ss.SSSxxx");
+}
+
+/** Returns the calendar date of a local timestamp where it was recorded. */
+export function getRecordedDate(localTimestamp: string): string {
+  return localTimestamp.slice(0, 'YYYY-MM-DD'.length);
 }

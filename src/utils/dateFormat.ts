@@ -5,6 +5,8 @@ import { parseISO } from 'date-fns/parseISO';
 
 import type { Language } from '@/interfaces/models';
 
+import { getRecordedDate } from './calendarDate';
+
 const LOCALES = { de, en: enGB };
 
 const PATTERNS = {
@@ -16,7 +18,7 @@ const PATTERNS = {
   numericDate: { de: 'dd.MM.yyyy', en: 'dd/MM/yyyy' },
   weekdayDate: { de: 'EEE, d. MMM yyyy', en: 'EEE, d MMM yyyy' },
   dateTime: { de: 'd. MMM yyyy, HH:mm', en: 'd MMM yyyy, HH:mm' },
-  zonedTime: { de: "HH:mm 'Uhr (UTC'xxx')'", en: "HH:mm '(UTC'xxx')'" },
+  monthName: { de: 'LLLL', en: 'LLLL' },
 };
 
 export type DateStyle = keyof typeof PATTERNS;
@@ -24,4 +26,16 @@ export type DateStyle = keyof typeof PATTERNS;
 /** `isoText` is a calendar date or an ISO timestamp. The result is in the device's time zone. */
 export function formatDate(isoText: string, style: DateStyle, language: Language): string {
   return format(parseISO(isoText), PATTERNS[style][language], { locale: LOCALES[language] });
+}
+
+/** Formats a calendar date or a local timestamp for the PDF and for mails, which are German. */
+export function formatDocumentDate(isoText: string): string {
+  return formatDate(getRecordedDate(isoText), 'numericDate', 'de');
+}
+
+/** Keeps the UTC offset of `localTimestamp`, whatever the device's time zone is. */
+export function formatDocumentTime(localTimestamp: string): string {
+  const time = localTimestamp.slice('YYYY-MM-DDT'.length, 'YYYY-MM-DDTHH:mm'.length);
+  const offset = localTimestamp.slice(-'+HH:mm'.length);
+  return `${formatDocumentDate(localTimestamp)} um ${time} Uhr (UTC${offset})`;
 }

@@ -1,5 +1,6 @@
 import { MAX_AMOUNT_CENTS } from '@/constants/limits';
 import type { Language } from '@/interfaces/models';
+import type { ForeignAmount } from '@/interfaces/revision';
 
 import { cleanText } from './text';
 
@@ -51,4 +52,16 @@ export function formatCents(cents: number, language: Language): string {
 /** Returns the text that a user would type for `cents`. */
 export function formatAmountInput(cents: number, language: Language): string {
   return (cents / 100).toFixed(2).replace('.', language === 'de' ? ',' : '.');
+}
+
+/** Bills in these currencies show no decimals. */
+const WHOLE_UNIT_CURRENCIES = ['CLP', 'HUF', 'IDR', 'ISK', 'JPY', 'KRW', 'VND'];
+
+export function formatForeignAmount(
+  { cents, currency }: ForeignAmount,
+  language: Language,
+): string {
+  const isWhole = WHOLE_UNIT_CURRENCIES.includes(currency) && cents % 100 === 0;
+  const numberFormat = new Intl.NumberFormat(language, { minimumFractionDigits: isWhole ? 0 : 2 });
+  return `${numberFormat.format(cents / 100)}\u00a0${currency}`;
 }

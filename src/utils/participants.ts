@@ -1,9 +1,9 @@
 import { MAX_GUEST_COUNT } from '@/constants/limits';
-import type { Person, ReceiptEntry } from '@/interfaces/models';
+import type { MealValues, Person } from '@/interfaces/models';
 
-import { buildIdentityKey } from './text';
+import { buildIdentityKey, cleanText } from './text';
 
-type ParticipantFields = Pick<ReceiptEntry, 'hostName' | 'hostCompany' | 'guests'>;
+type ParticipantFields = Pick<MealValues, 'hostName' | 'hostCompany' | 'guests'>;
 
 export type ParticipantError = 'duplicateParticipant' | 'tooManyGuests';
 
@@ -30,11 +30,26 @@ export function validateNewGuest(
   return null;
 }
 
-export function joinNames(persons: Person[]): string {
-  return persons.map((person) => person.name).join(', ');
+/** Persons beyond `maxNameCount` are counted, as in "Anna Müller +2". */
+export function joinNames(persons: Person[], maxNameCount = Infinity): string {
+  const names = persons
+    .slice(0, maxNameCount)
+    .map((person) => person.name)
+    .join(', ');
+  return persons.length > maxNameCount ? `${names} +${persons.length - maxNameCount}` : names;
 }
 
 /** Converts a favourite, a suggestion or the values of a person form. */
 export function toPerson({ label, detail }: { label: string; detail: string }): Person {
   return { name: label, company: detail };
+}
+
+/** Reads pasted text with one person on each line, and the company after a tab or a semicolon. */
+export function parsePersonLines(text: string): Person[] {
+  return text
+    .split(/[\r\n\u2028]/)
+    .map((line) => line.replace(/^\s*([-–•*]|\d+[.)])\s+/, '').split(/[\t;]/))
+    .map((cells) => cells.map((cell) => cleanText(cell).replace(/^"(.*)"$/, '$1')))
+    .filter((cells) => cells.some(Boolean))
+    .map(([name = '', company = '']) => ({ name, company }));
 }

@@ -45,3 +45,28 @@ export function toPixelRect(crop: Rect, size: Size): Rect {
     height: clamp(Math.round(rect.height), 1, size.height - y),
   };
 }
+
+/** Returns the corner between two edges, or the middle of one edge. */
+export function getHandlePosition(
+  { x, y, width, height }: Rect,
+  edges: readonly CropEdge[],
+): Point {
+  function getFraction(startEdge: CropEdge, endEdge: CropEdge): number {
+    if (edges.includes(startEdge)) return 0;
+    return edges.includes(endEdge) ? 1 : 0.5;
+  }
+  return {
+    x: x + width * getFraction('left', 'right'),
+    y: y + height * getFraction('top', 'bottom'),
+  };
+}
+
+export function moveNearestCorner(crop: Rect, target: Point): Rect {
+  const centre = getHandlePosition(crop, []);
+  const edges: CropEdge[] = [
+    target.x < centre.x ? 'left' : 'right',
+    target.y < centre.y ? 'top' : 'bottom',
+  ];
+  const corner = getHandlePosition(crop, edges);
+  return moveCropEdges(crop, edges, { x: target.x - corner.x, y: target.y - corner.y });
+}

@@ -33,3 +33,7 @@ export function getInitials(name: string): string {
     .join('')
     .toUpperCase();
 }
+
+export function formatHex(bytes: Iterable<number>): string {
+  return Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
+}

@@ -1,18 +1,10 @@
 import range from 'lodash/range';
 
-import type { Language } from '@/interfaces/models';
+import type { AmountTexts, Language } from '@/interfaces/models';
 
 import { formatAmountInput, parseAmount } from './money';
 
-/** The amounts as typed. */
-export interface AmountTexts {
-  totalText: string;
-  tipText: string;
-  /** Empty unless the user edited it after the tip, which is then calculated from it. */
-  paidText: string;
-}
-
-export interface RoundAmount {
+interface RoundAmount {
   paidCents: number;
   tipPercent: number;
 }

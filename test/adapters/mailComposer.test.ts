@@ -7,17 +7,17 @@ import { describeOnPlatform } from '../support/platform';
 jest.mock('expo-mail-composer');
 
 const FIELDS = { recipients: ['belege@kanzlei.example'], subject: 'Beleg', body: 'Guten Tag' };
-const MESSAGE = { ...FIELDS, attachmentUri: 'file:///documents/Bewirtung.pdf' };
+const MESSAGE = { ...FIELDS, attachmentUris: ['file:///cache/1.pdf', 'file:///cache/2.pdf'] };
 
 function composeWithStatus(status) {
   composeAsync.mockResolvedValue({ status });
   return mailComposer.composeMail(MESSAGE);
 }
 
-test('the composer gets the fields and the attachment', async () => {
+test('the composer gets the fields and the attachments', async () => {
   await composeWithStatus('sent');
 
-  expect(composeAsync).toHaveBeenCalledWith({ ...FIELDS, attachments: [MESSAGE.attachmentUri] });
+  expect(composeAsync).toHaveBeenCalledWith({ ...FIELDS, attachments: MESSAGE.attachmentUris });
 });
 
 test('an error without a mail account is reported as that', async () => {

@@ -7,7 +7,7 @@ jest.mock('expo-sharing');
 const URI = 'file:///documents/Bewirtung.pdf';
 
 test('the sheet gets the PDF type and an anchor for the iPad popover', async () => {
-  await shareSheet.sharePdf(URI);
+  await shareSheet.shareFile(URI, 'pdf');
 
   expect(shareAsync).toHaveBeenCalledWith(URI, {
     mimeType: 'application/pdf',
@@ -17,5 +17,5 @@ test('the sheet gets the PDF type and an anchor for the iPad popover', async () 
 });
 
 test('the outcome is "unknown"', async () => {
-  expect(await shareSheet.sharePdf(URI)).toBe('unknown');
+  expect(await shareSheet.shareFile(URI, 'pdf')).toBe('unknown');
 });

@@ -1,8 +1,9 @@
 import { getLocales } from 'expo-localization';
-import { AppState, BackHandler } from 'react-native';
+import { AppState, BackHandler, Platform } from 'react-native';
 
 import { createSystem } from '@/adapters/system';
 
+jest.mock('expo-crypto', () => jest.requireActual('../support/expoCrypto').expoCrypto);
 jest.mock('expo-localization');
 
 beforeEach(() => getLocales.mockReturnValue([{ languageCode: 'de' }]));
@@ -41,4 +42,16 @@ test('an intercepted back button does not reach the navigator', () => {
 
   expect(listener).toHaveBeenCalledTimes(1);
   expect(isHandled).toBe(true);
+});
+
+test('only Android has a cloud backup quota', () => {
+  expect(createSystem().cloudBackupQuotaBytes).toBe(
+    { android: 25_000_000, ios: null }[Platform.OS],
+  );
+});
+
+test('computeMd5 gives the hexadecimal digest', async () => {
+  expect(await createSystem().computeMd5(Uint8Array.of(97))).toBe(
+    '0cc175b9c0f1b6a831c399e269772661',
+  );
 });

@@ -18,7 +18,8 @@ const IOS_PERMISSION_KEYS = [
   'NSPhotoLibraryUsageDescription',
 ];
 
-const TOKEN_EXCLUSION = { exclude: [{ $: { domain: 'sharedpref', path: 'SecureStore.xml' } }] };
+const TOKEN_RULE = { $: { domain: 'sharedpref', path: 'SecureStore.xml' } };
+const CLOUD_EXCLUSIONS = { exclude: [TOKEN_RULE, { $: { domain: 'file', path: 'overflow' } }] };
 
 function listAndroidPermissions({ isRemoved }) {
   return manifest['uses-permission']
@@ -27,9 +28,9 @@ function listAndroidPermissions({ isRemoved }) {
     .sort();
 }
 
-function readBackupRules(attributeName) {
+function readBackupRules(attributeName, directory = 'xml') {
   const resourceName = applicationAttributes[attributeName].replace('@xml/', '');
-  return XML.readXMLAsync({ path: `plugins/${resourceName}.xml` });
+  return XML.readXMLAsync({ path: `plugins/res/${directory}/${resourceName}.xml` });
 }
 
 test('Android requests only the permissions that the app uses', () => {
@@ -52,17 +53,27 @@ test('Android backups are allowed', () => {
   expect(applicationAttributes['android:allowBackup']).toBe('true');
 });
 
-test('backups up to Android 11 exclude only the token', async () => {
+test('backups up to Android 8 exclude the token and the overflow', async () => {
   expect(await readBackupRules('android:fullBackupContent')).toEqual({
-    'full-backup-content': TOKEN_EXCLUSION,
+    'full-backup-content': CLOUD_EXCLUSIONS,
   });
 });
 
-test('backups and device transfers from Android 12 exclude only the token', async () => {
+test('backups of Android 9 to 11 include the overflow only in a device transfer', async () => {
+  const rules = await readBackupRules('android:fullBackupContent', 'xml-v28');
+
+  expect(rules['full-backup-content'].include.map(({ $ }) => $)).toEqual([
+    { domain: 'file', path: 'SQLite' },
+    { domain: 'file', path: 'receipts' },
+    { domain: 'file', path: 'overflow', requireFlags: 'deviceToDeviceTransfer' },
+  ]);
+});
+
+test('from Android 12 a device transfer excludes only the token', async () => {
   expect(await readBackupRules('android:dataExtractionRules')).toEqual({
     'data-extraction-rules': {
-      'cloud-backup': [TOKEN_EXCLUSION],
-      'device-transfer': [TOKEN_EXCLUSION],
+      'cloud-backup': [CLOUD_EXCLUSIONS],
+      'device-transfer': [{ exclude: [TOKEN_RULE] }],
     },
   });
 });

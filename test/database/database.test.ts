@@ -1,15 +1,21 @@
 import { NewerFormatError, openDatabase } from '@/database/database';
-import { MIGRATIONS } from '@/database/migrations';
+import { MIGRATIONS } from '@/database/migrations/migrations';
 import { getSettings, updateSettings } from '@/database/settingsRepository';
 
+import { createFakeFileStore } from '../support/fakeFileStore';
 import { openSqlite } from '../support/sqlite';
 
 let connection;
 let database;
 
+function openWithScripts(...scripts) {
+  const migrations = scripts.map((script) => (sql) => sql.execAsync(script));
+  return openDatabase(connection, createFakeFileStore(), [...MIGRATIONS, ...migrations]);
+}
+
 beforeEach(async () => {
   connection = await openSqlite();
-  database = await openDatabase(connection);
+  database = await openWithScripts();
 });
 
 function writeAndFail() {
@@ -37,7 +43,7 @@ test('a read does not see an uncommitted write', async () => {
 
 test('listeners are notified of commits only', async () => {
   const listener = jest.fn();
-  database.subscribeToCommits(listener);
+  database.subscribeToChanges(listener);
   await Promise.allSettled([writeAndFail(), database.write((sql) => updateSettings(sql, {}))]);
   expect(listener).toHaveBeenCalledTimes(1);
 });
@@ -51,22 +57,23 @@ test('a full disk rejects the write and keeps the stored value', async () => {
 });
 
 test('a pending migration is applied once', async () => {
-  const migrations = [...MIGRATIONS, "UPDATE settings SET hostName = hostName || 'x'"];
-  await openDatabase(connection, migrations);
-  await openDatabase(connection, migrations);
+  const script = "UPDATE settings SET hostName = hostName || 'x'";
+
+  await openWithScripts(script);
+  await openWithScripts(script);
   expect((await database.read(getSettings)).hostName).toBe('x');
 });
 
 test('a failed migration leaves the file unchanged', async () => {
   const originalBytes = connection.exportFile();
-  const migrations = [...MIGRATIONS, 'DROP TABLE favourites', 'DELETE FROM settings; INVALID SQL'];
-  await expect(openDatabase(connection, migrations)).rejects.toThrow('syntax error');
+  const scripts = ['DROP TABLE favourites', 'DELETE FROM settings; INVALID SQL'];
+  await expect(openWithScripts(...scripts)).rejects.toThrow('syntax error');
   expect(Buffer.compare(connection.exportFile(), originalBytes)).toBe(0);
 });
 
 test('a database from a newer version is refused and left unchanged', async () => {
   await connection.execAsync(`PRAGMA user_version = ${MIGRATIONS.length + 1}`);
   const originalBytes = connection.exportFile();
-  await expect(openDatabase(connection)).rejects.toThrow(NewerFormatError);
+  await expect(openWithScripts()).rejects.toThrow(NewerFormatError);
   expect(Buffer.compare(connection.exportFile(), originalBytes)).toBe(0);
 });

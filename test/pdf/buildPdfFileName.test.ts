@@ -1,10 +1,28 @@
 import { assert, property, string } from 'fast-check';
 
-import { buildPdfFileName } from '@/pdf/buildPdfFileName';
+import { buildFileNamePrefix, buildPdfFileName } from '@/pdf/buildPdfFileName';
 
 function buildName(placeName, revisionNumber = 1) {
-  return buildPdfFileName({ mealDate: '2027-01-07', placeName, revisionNumber });
+  const prefix = buildFileNamePrefix({ mealDate: '2027-01-07', placeName });
+  return buildPdfFileName(prefix, { receiptId: 'own', revisionNumber }, []);
 }
+
+test.each([
+  [{ 'a.pdf': 'other' }, 1, 'a_2.pdf'],
+  [{ 'a_v2.pdf': 'other', 'a_2.pdf': 'third' }, 1, 'a_3.pdf'],
+  [{ 'a-bar.pdf': 'other' }, 1, 'a.pdf'],
+  [{ 'a_2.pdf': 'own' }, 2, 'a_2_v2.pdf'],
+  [{ 'a-bar.pdf': 'own' }, 2, 'a_v2.pdf'],
+])('beside the files %j, revision %d is named %s', (ownerByName, revisionNumber, expectedName) => {
+  const storedNames = Object.entries(ownerByName).map(([fileName, receiptId]) => ({
+    fileName,
+    receiptId,
+  }));
+
+  expect(buildPdfFileName('a', { receiptId: 'own', revisionNumber }, storedNames)).toBe(
+    expectedName,
+  );
+});
 
 test.each([
   ['Zum Goldenen Löwen', 'zum-goldenen-loewen'],

@@ -7,12 +7,17 @@ import { buildEntry, buildGuest, buildGuests } from '../support/builders';
 jest.useFakeTimers({ now: new Date('2026-12-31T23:30:00Z') });
 
 function findFirstIssue(overrides) {
-  return receiptSchema.safeParse(buildEntry({ billPhotoUri: 'bill.jpg', ...overrides })).error
-    ?.issues[0];
+  return receiptSchema.safeParse(buildEntry(overrides)).error?.issues[0];
 }
 
 test.each([
   ["today's date shortly after midnight", { mealDate: '2027-01-01' }],
+  [
+    'a date that was today where it was entered',
+    { mealDate: '2027-01-02', dateEnteredOn: '2027-01-02' },
+  ],
+  ['an amount paid that equals the total', { paidText: '186,40', tipText: '' }],
+  ['a large foreign amount', { foreignAmountText: '3.250.000', foreignCurrency: 'idr' }],
   ['an empty tip', { tipText: '' }],
   ['a tip equal to the total', { totalText: '20', tipText: '20,00' }],
   ['100 guests', { guests: buildGuests(100) }],
@@ -27,7 +32,6 @@ test.each([
 });
 
 test.each([
-  ['photoMissing', 'billPhotoUri', null],
   ['dateMissing', 'mealDate', ''],
   ['dateInFuture', 'mealDate', '2027-01-02'],
   ['placeNameMissing', 'placeName', '  '],
@@ -46,6 +50,9 @@ test.each([
   ['amountDecimals', 'totalText', '1.234'],
   ['amountInvalid', 'tipText', '-5'],
   ['tipTooHigh', 'tipText', '186,41'],
+  ['paidTooLow', 'paidText', '186,39'],
+  ['tipTooHigh', 'paidText', '372,81'],
+  ['amountInvalid', 'paidText', 'viel'],
 ])('the check reports %s at %s', (expectedMessage, field, value) => {
   expect(findFirstIssue({ [field]: value })).toMatchObject({
     path: [field],
@@ -53,22 +60,43 @@ test.each([
   });
 });
 
+test.each([
+  ['286,50', '', 'currencyInvalid'],
+  ['286,50', '$', 'currencyInvalid'],
+  ['286,50', 'eur', 'currencyInvalid'],
+  ['', 'CHF', 'foreignAmountMissing'],
+  ['12.000', 'JPY', 'amountDecimals'],
+])(
+  'the foreign amount "%s" with the currency "%s" gives %s',
+  (foreignAmountText, foreignCurrency, expectedMessage) => {
+    expect(findFirstIssue({ foreignAmountText, foreignCurrency }).message).toBe(expectedMessage);
+  },
+);
+
 test('a new draft fails at every required field', () => {
-  const draft = buildDraft('id', new Date().toISOString(), { hostName: '', hostCompany: '' });
-  expect(listFailingFields(draft)).toEqual([
-    'billPhotoUri',
+  const draft = buildDraft('id', new Date(), { hostName: '', hostCompany: '' });
+
+  expect(listFailingFields(draft, [])).toEqual([
+    'bill',
+    'totalText',
     'placeName',
     'placeAddress',
     'occasion',
     'hostName',
     'guests',
-    'totalText',
   ]);
 });
 
+test.each(['preparing', 'failed', 'fileDamaged'])(
+  'a page in the state %s fails the bill',
+  (state) => {
+    expect(listFailingFields(buildEntry(), ['ready', state])).toEqual(['bill']);
+  },
+);
+
 test('the tip is compared with the total although another field fails', () => {
-  expect(listFailingFields(buildEntry({ billPhotoUri: null, tipText: '500' }))).toEqual([
-    'billPhotoUri',
+  expect(listFailingFields(buildEntry({ occasion: '', tipText: '500' }), ['ready'])).toEqual([
     'tipText',
+    'occasion',
   ]);
 });

@@ -1,4 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
+import { unpackTar } from 'modern-tar';
 
 import { createFakeAdapters } from '../support/fakeAdapters';
 import { advanceTime, pressButtons, renderApp, renderRoot, runStep } from '../support/renderApp';
@@ -33,6 +34,25 @@ test('after a database error the start can be repeated', async () => {
   await pressButtons('Restart');
 
   expect(screen.getByText('No receipts yet')).toBeVisible();
+});
+
+test('after a database error the stored files can be exported', async () => {
+  const { files, getContent } = adapters.fileStore;
+  for (const path of ['receipts/1/a.pdf', 'overflow/receipts/2/b.pdf', 'SQLite/tischbeleg.db'])
+    files.set(path, Buffer.from(path));
+  adapters.openSqlConnection.mockRejectedValue(new Error('file is not a database'));
+  await renderRoot(adapters);
+
+  await pressButtons('Export stored files');
+
+  const members = await unpackTar(
+    new Uint8Array(getContent(adapters.shareSheet.shareFile.mock.lastCall[0])),
+  );
+  expect(members.map(({ header }) => header.name)).toEqual([
+    'receipts/1/a.pdf',
+    'receipts/2/b.pdf',
+    'SQLite/tischbeleg.db',
+  ]);
 });
 
 test('a database from a newer version asks for an update', async () => {

@@ -1,12 +1,18 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
+
+import { WHOLE_PICTURE } from '@/utils/pictureEdit';
 
 import {
+  advanceTime,
   getButton,
   pressButtons,
   pressButtonTwice,
   renderReceipt,
   runStep,
+  typeText,
 } from '../support/renderApp';
+import { readJpegLabel } from '../support/sampleFiles';
 import { addDraft } from '../support/services';
 
 let services;
@@ -21,7 +27,7 @@ function openCamera(permission = 'granted') {
 }
 
 function listFileContents() {
-  return [...services.fileStore.files.values()];
+  return [...services.fileStore.files.values()].map(readJpegLabel);
 }
 
 test('the permission is requested on first use', async () => {
@@ -50,9 +56,9 @@ test('the permission is read again on return from the system settings', async ()
 test('the library works without the camera permission', async () => {
   await openCamera('denied');
 
-  await pressButtons('Choose from library', 'Use photo');
+  await pressButtons('Choose from library');
 
-  expect(listFileContents()).toEqual(['JPEG of library.heic']);
+  expect(listFileContents()).toEqual(['library 0°']);
 });
 
 test('the shutter tapped twice takes one photo', async () => {
@@ -69,8 +75,8 @@ test('"Use photo" tapped twice attaches one photo and leaves only the camera', a
 
   await pressButtonTwice('Use photo');
 
-  expect(services.imageProcessor.normalizePhoto).toHaveBeenCalledTimes(1);
-  expect(getButton('View bill photo')).toBeVisible();
+  expect(listFileContents()).toEqual(['camera 0°']);
+  expect(getButton('View page 1')).toBeVisible();
 });
 
 test('Rotate applies to the stored photo', async () => {
@@ -78,7 +84,7 @@ test('Rotate applies to the stored photo', async () => {
 
   await pressButtons('Take photo', 'Rotate', 'Rotate', 'Use photo');
 
-  expect(services.imageProcessor.normalizePhoto).toHaveBeenCalledWith('camera.jpg', 180);
+  expect(listFileContents()).toEqual(['camera 180°']);
 });
 
 test('Retake returns to the viewfinder and stores nothing', async () => {
@@ -91,7 +97,7 @@ test('Retake returns to the viewfinder and stores nothing', async () => {
 });
 
 test('a library that fails to open shows a message', async () => {
-  services.photoLibrary.pickPhoto.mockRejectedValue(new Error('picker failed'));
+  services.photoLibrary.pickPictures.mockRejectedValue(new Error('picker failed'));
   await openCamera();
 
   await pressButtons('Library');
@@ -106,4 +112,57 @@ test('a failed capture shows a message', async () => {
   await pressButtons('Take photo');
 
   expect(screen.getByText(/could not be taken/)).toBeVisible();
+});
+
+test('a photo that cannot be stored stays in the preview', async () => {
+  await openCamera();
+  jest.spyOn(services.fileStore, 'importFile').mockRejectedValueOnce(new Error('disk is full'));
+
+  await pressButtons('Take photo', 'Use photo', 'Use photo');
+
+  expect(listFileContents()).toEqual(['camera 0°']);
+});
+
+test.each([
+  ['', ['Bill total']],
+  ['186,40', []],
+])(
+  'after the first photo, with the total %p, the focus goes to %j',
+  async (totalText, expectedLabels) => {
+    const { focus } = TextInput.prototype;
+    await typeText('Bill total', totalText);
+    await openCamera();
+    focus.mockClear();
+
+    await pressButtons('Take photo', 'Use photo');
+    await advanceTime(1_000);
+
+    expect(focus.mock.contexts.map(({ props }) => props['aria-label'])).toEqual(expectedLabels);
+  },
+);
+
+describe('cropping', () => {
+  beforeEach(async () => {
+    await openCamera();
+    await pressButtons('Take photo', 'Crop');
+    const event = { nativeEvent: { actionName: 'increment' } };
+    await runStep(() =>
+      fireEvent(screen.getByLabelText('Left edge'), 'accessibilityAction', event),
+    );
+  });
+
+  test.each([
+    [['Done'], { x: 0.05, y: 0, width: 0.95, height: 1 }],
+    [['Whole picture', 'Done'], WHOLE_PICTURE],
+    [['Close'], WHOLE_PICTURE],
+  ])(
+    'with a screen reader and then %j crops the original to %j',
+    async (buttonNames, expectedCrop) => {
+      await pressButtons(...buttonNames, 'Use photo');
+
+      expect(services.imageProcessor.preparePicture.mock.calls).toMatchObject([
+        [expect.any(String), { crop: expectedCrop }],
+      ]);
+    },
+  );
 });

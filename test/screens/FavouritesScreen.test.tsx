@@ -31,3 +31,23 @@ test('a place needs an address', async () => {
 
   expect(screen.getByText('Enter the address.')).toBeOnTheScreen();
 });
+
+async function addPerson(name) {
+  await pressButtons('Add person');
+  await typeText('Name', name);
+  await pressButtons('Save');
+}
+
+test('a new favourite is confirmed', async () => {
+  await addPerson('Mia');
+
+  expect(screen.getByText('Mia added to your favourites')).toBeOnTheScreen();
+});
+
+test('two deletions in a row can both be undone', async () => {
+  await addPerson('Mia');
+
+  await pressButtons('Mia', 'Delete', 'Emre Yılmaz', 'Delete', 'Undo', 'Undo');
+
+  expect(screen.getAllByRole('button', { name: /^(Mia|Emre Yılmaz)$/ })).toHaveLength(2);
+});

@@ -1,13 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { startDispatch } from '@/services/sending/dispatches';
+import { linkDropbox } from '@/services/sending/dropboxAccount';
+import { changeSettings } from '@/services/settings';
 
 import { pressButtons, pressTab, renderApp } from '../support/renderApp';
 import {
   addSignedReceipt,
-  changeSettings,
   createServices,
   readDispatches,
+  sendReceipts,
 } from '../support/services';
 
 let services;
@@ -39,7 +40,7 @@ test('a failed Dropbox sign-in shows a message', async () => {
 test('"Retry now" skips the backoff', async () => {
   const receiptId = await addSignedReceipt(services);
   await changeSettings(services, { dropboxLinked: true });
-  await startDispatch(services, { receiptId, channel: 'dropbox' });
+  await sendReceipts(services, 'dropbox', receiptId);
   services.dropbox.uploadFile.mockResolvedValueOnce({
     outcome: 'transientFailure',
     error: 'server',
@@ -49,4 +50,21 @@ test('"Retry now" skips the backoff', async () => {
   await pressButtons('Retry now');
 
   expect(await readDispatches(services, receiptId)).toMatchObject([{ status: 'done' }]);
+});
+
+test('a failed upload is counted', async () => {
+  await linkDropbox(services);
+  await sendReceipts(services, 'dropbox', await addSignedReceipt(services));
+  services.dropbox.uploadFile.mockResolvedValue({ outcome: 'permanentFailure', error: 'refused' });
+
+  await renderSettings();
+
+  expect(screen.getByText('1 failed')).toBeVisible();
+});
+
+test('without an account, neither the folder nor the uploads are shown', async () => {
+  await renderSettings();
+
+  expect(screen.getByText('Not linked')).toBeVisible();
+  expect(screen.queryByText(/^(Folder|Pending uploads)$/)).toBeNull();
 });

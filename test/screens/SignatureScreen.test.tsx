@@ -79,3 +79,20 @@ describe('with a signature', () => {
     expect((await readReceipt(services, receiptId)).status).toBe('signed');
   });
 });
+
+test('the typed town is still there after going back', async () => {
+  await typeText('Signed in (town)', 'Augsburg');
+
+  await pressButtons('Back', 'Check & sign');
+
+  expect(screen.getByLabelText('Signed in (town)')).toHaveDisplayValue('Augsburg');
+});
+
+test('the note about a vague occasion leads to its field', async () => {
+  await pressButtons('Back');
+  await typeText('Occasion', 'Kundengespräch');
+
+  await pressButtons('Check & sign', 'Edit');
+
+  expect(screen.getByLabelText('Occasion')).toBeVisible();
+});

@@ -1,5 +1,5 @@
-import * as AmountSection from '@/components/editor/AmountSection';
-import * as BillSection from '@/components/editor/BillSection';
+import * as BillSection from '@/components/bill/BillSection';
+import * as EuroAmountFields from '@/components/editor/EuroAmountFields';
 import * as OccasionSection from '@/components/editor/OccasionSection';
 import * as ParticipantsSection from '@/components/editor/ParticipantsSection';
 import * as PlaceSection from '@/components/editor/PlaceSection';
@@ -7,8 +7,8 @@ import * as PlaceSection from '@/components/editor/PlaceSection';
 import { advanceTime, renderReceipt, typeText } from '../support/renderApp';
 
 const SECTION_MODULES = {
-  AmountSection,
   BillSection,
+  EuroAmountFields,
   OccasionSection,
   ParticipantsSection,
   PlaceSection,
@@ -22,7 +22,7 @@ test.each([
   ['Place name', 'Café', 'PlaceSection'],
   ['Place address', 'Uferweg 2', 'PlaceSection'],
   ['Occasion', 'Messe', 'OccasionSection'],
-  ['Bill total', '99', 'AmountSection'],
+  ['Bill total', '99', 'EuroAmountFields'],
 ])('typing in %p and saving %p re-renders only %s', async (label, text, expectedSection) => {
   await renderReceipt();
   renderSpies.forEach((spy) => spy.mockClear());

@@ -1,6 +1,5 @@
 import { saveEntry } from '@/services/receipts/drafts';
 import { signReceipt } from '@/services/receipts/signing';
-import { startDispatch } from '@/services/sending/dispatches';
 import { linkDropbox } from '@/services/sending/dropboxAccount';
 
 import { buildEntry, SIGNATURE } from '../support/builders';
@@ -10,6 +9,7 @@ import {
   addSignedReceipt,
   createServices,
   readReceipt,
+  sendReceipts,
 } from '../support/services';
 
 let services;
@@ -24,7 +24,7 @@ test('autosaves, a signing and an upload that overlap are all stored', async () 
   await linkDropbox(services);
   const draftId = await addDraft(services);
   const uploadedId = await addSignedReceipt(services);
-  await startDispatch(services, { receiptId: uploadedId, channel: 'dropbox' });
+  await sendReceipts(services, 'dropbox', uploadedId);
 
   services.uploadQueue.startProcessing();
   await Promise.all([

@@ -1,7 +1,5 @@
 import { buildSignatureSvg } from '@/utils/signature';
 
-export const PHOTO = { uri: 'camera.jpg', rotationDegrees: 0 };
-
 export const SIGNATURE = {
   signingCity: 'München',
   signatureSvg: buildSignatureSvg([
@@ -24,6 +22,7 @@ export function buildGuests(guestCount) {
 export function buildEntry(overrides = {}) {
   return {
     mealDate: '2025-03-07',
+    dateEnteredOn: '2025-03-07',
     placeName: 'Trattoria da Lucia',
     placeAddress: 'Lindenstraße 14, 80331 München',
     occasion: 'Abstimmung Rahmenvertrag',
@@ -32,6 +31,10 @@ export function buildEntry(overrides = {}) {
     guests: [buildGuest('Dr. Anna Müller', 'Nordwerk GmbH')],
     totalText: '186,40',
     tipText: '18,60',
+    paidText: '',
+    foreignAmountText: '',
+    foreignCurrency: '',
+    favouriteToggles: { place: false, occasion: false, guestIds: [] },
     ...overrides,
   };
 }

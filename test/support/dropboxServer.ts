@@ -38,7 +38,13 @@ export class DropboxServer {
   files = new Map();
   accessTokens = new Set();
   refreshTokens = new Set();
+  accountId = 'dbid:1';
   refreshCount = 0;
+  uploadCount = 0;
+  /** The number of files to store without answering the request. */
+  lostResponseCount = 0;
+  /** Runs before each request is handled. */
+  onRequest = async (_route) => undefined;
   /** Maps a route to the response for its next request, or to "stall". */
   nextResponses = new Map();
 
@@ -63,8 +69,10 @@ export class DropboxServer {
 
   private async handleRequest(request, response) {
     const content = await readBuffer(request);
+    await this.onRequest(request.url);
     const result = request.method === 'OPTIONS' ? {} : this.routeRequest(request, content);
     if (result === 'stall') return;
+    if (result === 'disconnect') return response.destroy();
 
     const { status = 200, headers, body = '' } = result;
     response.writeHead(status, { ...CORS_HEADERS, ...headers });
@@ -120,7 +128,7 @@ export class DropboxServer {
 
   private getAccount() {
     if (!this.hasScope('account_info.read')) return buildErrorResponse(401, 'missing_scope');
-    return { body: { name: { display_name: 'Jonas Weber' } } };
+    return { body: { account_id: this.accountId, name: { display_name: 'Jonas Weber' } } };
   }
 
   revokeTokens() {
@@ -148,6 +156,8 @@ export class DropboxServer {
       storedPath = path.replace(/\.pdf$/, ` (${copyNumber}).pdf`);
     }
     this.files.set(storedPath, content);
+    this.uploadCount++;
+    if (this.lostResponseCount-- > 0) return 'disconnect';
     return { body: { name: storedPath.split('/').at(-1), path_display: storedPath } };
   }
 }

@@ -1,8 +1,15 @@
+import { createHash } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import { useEffect, useImperativeHandle } from 'react';
 
+import { NO_EDIT } from '@/utils/pictureEdit';
+
 import { createFakeFileStore } from './fakeFileStore';
-import { openSqlite } from './sqlite';
+import { buildJpeg, buildPdf, readJpegLabel } from './sampleFiles';
+import { createSqlSnapshots, openSqlite } from './sqlite';
+
+/** Shared by all fake devices, so that their ids differ. */
+let uuidCount = 0;
 
 function createFakeNotifier() {
   const reports = [];
@@ -31,12 +38,13 @@ function createFakeNetworkMonitor() {
 
 function createFakeSystem() {
   const events = new EventEmitter();
-  let uuidCount = 0;
   return {
     getLanguage: jest.fn(() => 'en'),
     lockPhoneOrientation: jest.fn(() => () => undefined),
     appVersion: '1.2.3',
     createUuid: () => `3f2a9c1e-0000-4000-8000-${String(++uuidCount).padStart(12, '0')}`,
+    cloudBackupQuotaBytes: null,
+    computeMd5: async (bytes) => createHash('md5').update(bytes).digest('hex'),
     hideSplashScreen: jest.fn(),
     openAppSettings: jest.fn(),
     playSuccessHaptic: jest.fn(async () => undefined),
@@ -49,8 +57,31 @@ function createFakeSystem() {
   };
 }
 
-function createFakeCamera() {
-  const takePhoto = jest.fn(async () => 'camera.jpg');
+export function buildPhoto(fileStore, label = 'camera') {
+  return { uri: fileStore.addTemporaryFile(buildJpeg(label)), edit: NO_EDIT };
+}
+
+export function buildLibraryPicture(fileStore, label = 'library', overrides = {}) {
+  return {
+    uri: fileStore.addTemporaryFile(buildJpeg(label)),
+    isPicture: true,
+    takenOn: null,
+    ...overrides,
+  };
+}
+
+function createFakeImageProcessor(fileStore) {
+  return {
+    measurePicture: async () => ({ width: 900, height: 1200 }),
+    preparePicture: jest.fn(async (uri, { rotationDegrees }) => {
+      const label = `${readJpegLabel(fileStore.getContent(uri))} ${rotationDegrees}°`;
+      return { uri: fileStore.addTemporaryFile(buildJpeg(label)), extension: 'jpg' };
+    }),
+  };
+}
+
+function createFakeCamera(fileStore) {
+  const takePhoto = jest.fn(async () => buildPhoto(fileStore));
   function Viewfinder({ ref, onReady }) {
     useImperativeHandle(ref, () => ({ takePhoto }));
     useEffect(() => onReady(), [onReady]);
@@ -64,36 +95,42 @@ function createFakeCamera() {
   };
 }
 
-/** A stored photo names its source, and a stored PDF contains its HTML. */
+/** A prepared picture's label names its source and rotations. A PDF has its HTML as its subject. */
 export async function createFakeAdapters() {
   const fileStore = createFakeFileStore();
   const adapters = {
     sql: await openSqlite(),
     openSqlConnection: jest.fn(async () => adapters.sql),
     fileStore,
-    camera: createFakeCamera(),
+    sqlSnapshots: createSqlSnapshots(fileStore),
+    filePicker: { pickFile: jest.fn(async () => null) },
+    camera: createFakeCamera(fileStore),
     photoLibrary: {
-      pickPhoto: jest.fn(async () => 'library.heic'),
-      getPendingPhoto: jest.fn(async () => null),
+      pickPictures: jest.fn(async () => [buildLibraryPicture(fileStore)]),
+      getPendingPictures: jest.fn(async () => []),
     },
-    imageProcessor: {
-      normalizePhoto: jest.fn(async (uri) => fileStore.createTemporaryFile(`JPEG of ${uri}`)),
-    },
+    imageProcessor: createFakeImageProcessor(fileStore),
     contactPicker: { pickContact: jest.fn() },
     datePicker: { presentation: 'dialog', openDialog: jest.fn() },
     pdfRenderer: {
       usesCssPageMargins: true,
-      renderPdf: jest.fn(async (html) => fileStore.createTemporaryFile(html)),
+      renderPdf: jest.fn(async (html) =>
+        fileStore.addTemporaryFile(await buildPdf(1, (pdf) => pdf.setSubject(html))),
+      ),
     },
     PdfView: jest.fn(() => null),
     mailComposer: {
       isAvailable: jest.fn(async () => true),
       composeMail: jest.fn(async () => 'done'),
     },
-    shareSheet: { sharePdf: jest.fn(async () => 'unknown') },
+    shareSheet: { shareFile: jest.fn(async () => 'unknown') },
     printer: { printPdf: jest.fn(async () => 'done') },
     dropbox: {
-      linkAccount: jest.fn(async () => ({ outcome: 'linked', accountName: 'Jonas Weber' })),
+      linkAccount: jest.fn(async () => ({
+        outcome: 'linked',
+        accountId: 'dbid:1',
+        accountName: 'Jonas Weber',
+      })),
       unlinkAccount: jest.fn(async () => undefined),
       hasToken: jest.fn(async () => true),
       uploadFile: jest.fn(async (remotePath) => ({ outcome: 'done', remotePath })),

@@ -2,6 +2,7 @@ import { act, configure, fireEvent, render, screen } from '@testing-library/reac
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createRootComponent } from '@/App';
+import { setBackupState } from '@/stores/backupStore';
 import { useReceiptFilterStore } from '@/stores/receiptFilterStore';
 import { clearToasts } from '@/stores/toastStore';
 
@@ -11,9 +12,12 @@ import { addCompleteReceipt, createServices } from './services';
 jest.useFakeTimers();
 configure({ asyncUtilTimeout: 5_000 });
 
+let lastTapTimeMs = 0;
+
 beforeEach(() => {
   clearToasts();
   resetKeyboard();
+  setBackupState(null);
   useReceiptFilterStore.getState().clearFilter();
 });
 
@@ -41,12 +45,12 @@ export async function renderReceipt(addReceipt = addCompleteReceipt) {
 }
 
 /** The default lets queries and renders finish, but stays below the autosave's delay. */
-export function advanceTime(durationMs = 100) {
+export function advanceTime(durationMs = 200) {
   return runStep(async () => undefined, durationMs);
 }
 
 /** Runs `step` and then advances the clock. A render can start a query, hence several rounds. */
-export async function runStep(step, durationMs = 100) {
+export async function runStep(step, durationMs = 200) {
   await act(async () => step());
   for (let round = 0; round < 4; round++)
     await act(() => jest.advanceTimersByTimeAsync(durationMs / 4));
@@ -57,20 +61,39 @@ export function getButton(name) {
   return screen.getAllByRole('button', { name }).at(-1);
 }
 
+/** By default, a tap is too long after the previous one to form a double tap with it. */
+function fireTap(element, { delayMs = 1_000, pageY = 0 } = {}) {
+  lastTapTimeMs += delayMs;
+  fireEvent.press(element, { nativeEvent: { pageX: 0, pageY }, timeStamp: lastTapTimeMs });
+}
+
+export function tapElement(element, tap?) {
+  return runStep(() => fireTap(element, tap));
+}
+
 export async function pressButtons(...names) {
-  for (const name of names) await runStep(() => fireEvent.press(getButton(name)));
+  for (const name of names) await tapElement(getButton(name));
 }
 
 export function pressTab(name) {
-  return runStep(() => fireEvent.press(screen.getByRole('tab', { name })));
+  return tapElement(screen.getByRole('tab', { name }));
 }
 
+/** Presses again before the first press has been handled. */
 export function pressButtonTwice(name) {
   const button = getButton(name);
   return runStep(() => {
-    fireEvent.press(button);
-    fireEvent.press(button);
+    fireTap(button);
+    fireTap(button);
   });
+}
+
+export function turnSwitchOn(name, index = 0) {
+  return runStep(() => fireEvent(screen.getAllByLabelText(name).at(index), 'valueChange', true));
+}
+
+export function fireFieldEvent(label, eventName) {
+  return runStep(() => fireEvent(screen.getByLabelText(label), eventName));
 }
 
 export function typeText(label, text) {

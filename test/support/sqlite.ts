@@ -1,24 +1,45 @@
-import initSqlJs from 'sql.js';
+// The package's root would resolve to its browser build under jsdom.
+import initSqlJs from 'sql.js/dist/sql-wasm.js';
 
 const sqlJsPromise = initSqlJs();
 
 /** Real SQLite behind the `SqlConnection` interface. `fileBytes` is the content of a database file. */
 export async function openSqlite(fileBytes?) {
-  const sqlite = new (await sqlJsPromise).Database(fileBytes && Uint8Array.from(fileBytes));
+  const sqlite = new (await sqlJsPromise).Database(fileBytes && new Uint8Array(fileBytes));
+
+  function queryRows(sql, parameters = []) {
+    const [{ columns = [], values = [] } = {}] = sqlite.exec(sql, parameters);
+    return values.map((row) =>
+      Object.fromEntries(columns.map((name, index) => [name, row[index]])),
+    );
+  }
+
   return {
+    databasePath: sqlite.filename,
     execAsync: async (sql) => void sqlite.exec(sql),
-    runAsync: async (sql, parameters) => void sqlite.run(sql, parameters),
-    async getAllAsync(sql, parameters = []) {
-      const [{ columns = [], values = [] } = {}] = sqlite.exec(sql, parameters);
-      return values.map((row) =>
-        Object.fromEntries(columns.map((name, index) => [name, row[index]])),
-      );
-    },
+    runAsync: async (sql, parameters) => ({
+      changes: sqlite.run(sql, parameters).getRowsModified(),
+    }),
+    getAllAsync: async (sql, parameters?) => queryRows(sql, parameters),
+    getFirstAsync: async (sql, parameters?) => queryRows(sql, parameters)[0] ?? null,
+    // sql.js would delete the file on close.
+    closeAsync: async () => undefined,
     /** Discards an open transaction, as the end of the process would. */
     exportFile() {
       // Unlike BEGIN, SAVEPOINT is valid both inside and outside a transaction.
       sqlite.exec('SAVEPOINT export; ROLLBACK');
       return sqlite.export();
     },
+  };
+}
+
+export function createSqlSnapshots(fileStore) {
+  return {
+    async createSnapshot(sql) {
+      const snapshot = await openSqlite();
+      await sql.runAsync('VACUUM INTO ?', [snapshot.databasePath]);
+      return fileStore.addTemporaryFile(snapshot.exportFile());
+    },
+    openSnapshot: async (uri) => openSqlite(await fileStore.readBytes(uri)),
   };
 }

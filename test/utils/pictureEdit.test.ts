@@ -1,4 +1,10 @@
-import { moveCropEdges, rotateEdit, toPixelRect } from '@/utils/pictureEdit';
+import {
+  moveCropEdges,
+  moveNearestCorner,
+  rotateEdit,
+  toPixelRect,
+  WHOLE_PICTURE,
+} from '@/utils/pictureEdit';
 
 const CROP = { x: 0.25, y: 0.5, width: 0.5, height: 0.25 };
 
@@ -33,5 +39,14 @@ test('rounding keeps a pixel rectangle inside the picture', () => {
     y: 0,
     width: 50,
     height: 1,
+  });
+});
+
+test('a tap moves the nearest corner to its position', () => {
+  expect(moveNearestCorner(WHOLE_PICTURE, { x: 0.75, y: 0.25 })).toEqual({
+    x: 0,
+    y: 0.25,
+    width: 0.75,
+    height: 0.75,
   });
 });

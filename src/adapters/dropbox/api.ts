@@ -34,7 +34,12 @@ interface DropboxApi {
   refreshAccessToken(refreshToken: string): Promise<ApiResponse>;
   getAccount(accessToken: string): Promise<ApiResponse>;
   revokeToken(accessToken: string): Promise<ApiResponse>;
-  uploadFile(accessToken: string, path: string, bytes: Uint8Array): Promise<ApiResponse>;
+  uploadFile(
+    accessToken: string,
+    path: string,
+    bytes: Uint8Array,
+    signal: AbortSignal,
+  ): Promise<ApiResponse>;
 }
 
 /** Header values are ASCII. axios would silently drop characters such as "€". */
@@ -50,6 +55,7 @@ export function createDropboxApi(appKey: string, config: ApiConfig): DropboxApi 
     url: string,
     body: string | ArrayBuffer | undefined,
     headers: Record<string, string>,
+    signal?: AbortSignal,
   ): Promise<ApiResponse> {
     // On Android the timeout covers the whole call, including the transfer of the body.
     const transferMs =
@@ -58,6 +64,7 @@ export function createDropboxApi(appKey: string, config: ApiConfig): DropboxApi 
       const response = await axios.post<unknown>(url, body, {
         adapter: 'xhr',
         headers,
+        signal,
         timeout: config.timeoutMs + transferMs,
         validateStatus: null,
       });
@@ -99,19 +106,19 @@ export function createDropboxApi(appKey: string, config: ApiConfig): DropboxApi 
 
     revokeToken: (accessToken) => callWithoutArguments('auth/token/revoke', accessToken),
 
-    async uploadFile(accessToken, path, bytes) {
-      const contentHash = await computeContentHash(bytes);
-      // axios sends a typed array's whole buffer, so the body is a copy of the exact size.
-      return postRequest(`${config.contentUrl}/2/files/upload`, new Uint8Array(bytes).buffer, {
+    async uploadFile(accessToken, path, bytes, signal) {
+      const headers = {
         Authorization: `Bearer ${accessToken}`,
         'Content-Type': 'application/octet-stream',
         'Dropbox-API-Arg': encodeHeaderJson({
           path,
           mode: 'add',
-          autorename: true,
-          content_hash: contentHash,
+          content_hash: await computeContentHash(bytes),
         }),
-      });
+      };
+      // axios sends a typed array's whole buffer, so the body is a copy of the exact size.
+      const body = new Uint8Array(bytes).buffer;
+      return postRequest(`${config.contentUrl}/2/files/upload`, body, headers, signal);
     },
   };
 }

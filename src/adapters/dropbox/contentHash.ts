@@ -1,5 +1,7 @@
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 
+import { formatHex } from '@/utils/text';
+
 const BLOCK_SIZE = 4 * 1024 * 1024;
 
 async function computeSha256(bytes: Uint8Array<ArrayBuffer>): Promise<number[]> {
@@ -12,6 +14,5 @@ export async function computeContentHash(bytes: Uint8Array): Promise<string> {
   for (let offset = 0; offset < bytes.length; offset += BLOCK_SIZE) {
     blockDigests.push(...(await computeSha256(bytes.slice(offset, offset + BLOCK_SIZE))));
   }
-  const hash = await computeSha256(Uint8Array.from(blockDigests));
-  return hash.map((byte) => byte.toString(16).padStart(2, '0')).join('');
+  return formatHex(await computeSha256(Uint8Array.from(blockDigests)));
 }

@@ -1,6 +1,6 @@
 import type { DropboxClient, UploadResult } from '@/interfaces/dropbox';
 
-import { type ApiConfig, createDropboxApi } from './api';
+import { type ApiConfig, type ApiResponse, createDropboxApi } from './api';
 import { requestAuthorization } from './authorization';
 import {
   accessTokenSchema,
@@ -8,12 +8,15 @@ import {
   classifyFailure,
   codeExchangeSchema,
   fileMetadataSchema,
+  isPathConflict,
   parseSuccess,
   type UploadFailure,
 } from './responses';
 import { deleteRefreshToken, readRefreshToken, saveRefreshToken } from './tokenStore';
 
 const EARLY_REFRESH_MS = 5 * 60_000;
+
+const MAX_COPY_NUMBER = 10;
 
 interface Session {
   refreshToken: string;
@@ -39,13 +42,39 @@ export function createDropboxClient(appKey: string, config: ApiConfig): DropboxC
     return token.access_token;
   }
 
-  async function sendUpload(remotePath: string, bytes: Uint8Array): Promise<UploadResult> {
+  /**
+   * Dropbox's own autorename would file another copy on each retry after a lost response. Trying
+   * the same numbered paths in order arrives at the identical file instead.
+   */
+  async function uploadToFreePath(
+    accessToken: string,
+    remotePath: string,
+    bytes: Uint8Array,
+    signal: AbortSignal,
+  ): Promise<ApiResponse> {
+    let response = await api.uploadFile(accessToken, remotePath, bytes, signal);
+    for (
+      let copyNumber = 2;
+      isPathConflict(response) && copyNumber <= MAX_COPY_NUMBER;
+      copyNumber++
+    ) {
+      const numberedPath = remotePath.replace(/\.pdf$/, ` (${copyNumber}).pdf`);
+      response = await api.uploadFile(accessToken, numberedPath, bytes, signal);
+    }
+    return response;
+  }
+
+  async function sendUpload(
+    remotePath: string,
+    bytes: Uint8Array,
+    signal: AbortSignal,
+  ): Promise<UploadResult> {
     const refreshToken = await readRefreshToken();
     if (!refreshToken) return { outcome: 'unauthorized' };
     const accessToken = await getAccessToken(refreshToken);
     if (typeof accessToken !== 'string') return accessToken;
 
-    const response = await api.uploadFile(accessToken, remotePath, bytes);
+    const response = await uploadToFreePath(accessToken, remotePath, bytes, signal);
     const file = parseSuccess(response, fileMetadataSchema);
     if (!file) return classifyFailure(response);
 
@@ -73,7 +102,11 @@ export function createDropboxClient(appKey: string, config: ApiConfig): DropboxC
       if (!account) return { outcome: 'failed' };
 
       await saveRefreshToken(tokens.refresh_token);
-      return { outcome: 'linked', accountName: account.name.display_name };
+      return {
+        outcome: 'linked',
+        accountId: account.account_id,
+        accountName: account.name.display_name,
+      };
     },
 
     async unlinkAccount() {
@@ -83,13 +116,13 @@ export function createDropboxClient(appKey: string, config: ApiConfig): DropboxC
       void revokeToken(refreshToken);
     },
 
-    async uploadFile(remotePath, bytes) {
-      const firstResult = await sendUpload(remotePath, bytes);
+    async uploadFile(remotePath, bytes, signal) {
+      const firstResult = await sendUpload(remotePath, bytes, signal);
       if (firstResult.outcome !== 'unauthorized') return firstResult;
 
       // The second attempt starts with a refresh.
       session = null;
-      const secondResult = await sendUpload(remotePath, bytes);
+      const secondResult = await sendUpload(remotePath, bytes, signal);
       if (secondResult.outcome === 'unauthorized') await deleteRefreshToken();
       return secondResult;
     },

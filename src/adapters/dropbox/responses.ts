@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
+import type { PermanentUploadError } from '@/interfaces/dispatch';
 import type { UploadResult } from '@/interfaces/dropbox';
-import type { PermanentUploadError } from '@/interfaces/models';
 
 import { type ApiResponse, NO_RESPONSE_STATUS } from './api';
 
@@ -9,7 +9,10 @@ export type UploadFailure = Exclude<UploadResult, { outcome: 'done' }>;
 
 export const accessTokenSchema = z.object({ access_token: z.string(), expires_in: z.number() });
 export const codeExchangeSchema = accessTokenSchema.extend({ refresh_token: z.string() });
-export const accountSchema = z.object({ name: z.object({ display_name: z.string() }) });
+export const accountSchema = z.object({
+  account_id: z.string(),
+  name: z.object({ display_name: z.string() }),
+});
 export const fileMetadataSchema = z.object({
   name: z.string(),
   path_display: z.string().nullish(),
@@ -40,6 +43,11 @@ export function parseSuccess<Body>(
   schema: z.ZodType<Body>,
 ): Body | undefined {
   return response.status === 200 ? schema.safeParse(response.body).data : undefined;
+}
+
+/** Tests whether another file has the path. An identical one is no conflict. */
+export function isPathConflict({ body }: ApiResponse): boolean {
+  return apiErrorSchema.safeParse(body).data?.error.reason?.['.tag'] === 'conflict';
 }
 
 export function classifyFailure({ status, body, retryAfterHeader }: ApiResponse): UploadFailure {

@@ -34,7 +34,7 @@ export function CameraBlocked({
       <Button
         variant={reason === 'unavailable' ? 'primary' : 'onHeader'}
         icon="images-outline"
-        label={t('photo.chooseFromLibrary')}
+        label={t('bill.source.library')}
         onPress={onOpenLibrary}
       />
     </EmptyState>

@@ -7,9 +7,8 @@ import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Touchable } from '@/components/ui/Touchable';
 import { useAction } from '@/hooks/useAction';
-import type { CameraHandle } from '@/interfaces/capture';
+import type { CameraHandle, Photo } from '@/interfaces/capture';
 import { useServices } from '@/providers/ServicesProvider';
-import type { PhotoSource } from '@/services/bill/photos';
 import { layout } from '@/styles/layout';
 import { colors, radii, spacing } from '@/styles/theme';
 
@@ -17,7 +16,7 @@ import { FrameGuides } from './FrameGuides';
 
 interface CaptureViewProps {
   isTorchOn: boolean;
-  onCapture: (photo: PhotoSource) => void;
+  onCapture: (photo: Photo) => void;
   onUnavailable: () => void;
   onOpenLibrary: () => void;
 }
@@ -36,8 +35,8 @@ export function CaptureView({
   const [isReady, setIsReady] = useState(false);
   const capture = useAction(
     async () => {
-      const uri = await cameraRef.current?.takePhoto();
-      if (uri) onCapture({ uri, rotationDegrees: 0 });
+      const photo = await cameraRef.current?.takePhoto();
+      if (photo) onCapture(photo);
     },
     { hasInlineError: true },
   );

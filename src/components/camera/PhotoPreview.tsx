@@ -1,76 +1,48 @@
-import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
-import type { PhotoSource } from '@/services/bill/photos';
-import { layout } from '@/styles/layout';
-import { spacing } from '@/styles/theme';
+import { CropView } from '@/components/bill/CropView';
+import { PictureActions } from '@/components/bill/PictureActions';
+import { ZoomablePicture } from '@/components/bill/ZoomablePicture';
+import { DarkScreen } from '@/components/ui/DarkScreen';
+import type { PictureEdit } from '@/interfaces/bill';
+import type { Photo } from '@/interfaces/capture';
+import { rotateEdit } from '@/utils/pictureEdit';
 
 interface PhotoPreviewProps {
-  photo: PhotoSource;
+  photo: Photo;
   /** `null` discards the photo for a retake. */
-  onChange: (photo: PhotoSource | null) => void;
-  onAccept: (photo: PhotoSource) => void;
+  onChange: (photo: Photo | null) => void;
+  onAccept: (photo: Photo) => void;
 }
 
 export function PhotoPreview({ photo, onChange, onAccept }: PhotoPreviewProps): ReactElement {
   const { t } = useTranslation();
-  const { uri, rotationDegrees } = photo;
-  const [{ width, height }, measureFrame] = useLayoutSize();
-  const isSideways = rotationDegrees % 180 !== 0;
-  const sizeBeforeRotation = isSideways ? { width: height, height: width } : { width, height };
+  const [isCropping, setIsCropping] = useState(false);
+
+  function changeEdit(edit: PictureEdit): void {
+    setIsCropping(false);
+    onChange({ ...photo, edit });
+  }
+
+  if (isCropping) return <CropView photo={photo} onDone={changeEdit} />;
 
   return (
-    <>
-      <View style={styles.frame} onLayout={measureFrame}>
-        <Image
-          source={uri}
-          accessibilityLabel={t('photo.title')}
-          contentFit="contain"
-          cachePolicy="memory"
-          style={[
-            styles.photo,
-            sizeBeforeRotation,
-            { transform: [{ rotate: `${rotationDegrees}deg` }] },
-          ]}
-        />
-      </View>
-      <View style={[layout.page, styles.actions]}>
-        <View style={layout.buttonRow}>
-          <Button
-            variant="onHeader"
-            isSmall
-            icon="camera-outline"
-            label={t('photo.retake')}
-            onPress={() => onChange(null)}
-            style={layout.fill}
-          />
-          <Button
-            variant="onHeader"
-            isSmall
-            icon="refresh"
-            label={t('photo.rotate')}
-            onPress={() => onChange({ uri, rotationDegrees: (rotationDegrees + 90) % 360 })}
-            style={layout.fill}
-          />
-        </View>
-        <Button label={t('photo.use')} onPress={() => onAccept(photo)} />
-      </View>
-    </>
+    <DarkScreen title={t('camera.previewTitle')}>
+      <ZoomablePicture {...photo} />
+      <PictureActions
+        tools={[
+          { icon: 'camera-outline', label: t('photo.retake'), onPress: () => onChange(null) },
+          { icon: 'crop', label: t('crop.title'), onPress: () => setIsCropping(true) },
+          {
+            icon: 'refresh',
+            label: t('photo.rotate'),
+            isRepeatable: true,
+            onPress: () => changeEdit(rotateEdit(photo.edit)),
+          },
+        ]}
+        mainAction={{ label: t('photo.use'), onPress: () => onAccept(photo) }}
+      />
+    </DarkScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  frame: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginHorizontal: spacing.md,
-    overflow: 'hidden',
-  },
-  photo: { position: 'absolute' },
-  actions: { gap: spacing.md, paddingVertical: spacing.lg },
-});

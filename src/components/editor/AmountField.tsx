@@ -4,28 +4,33 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
 import { TextField, type TextFieldOptions } from '@/components/ui/TextField';
 import { useReceiptFormContext } from '@/hooks/editor/useReceiptForm';
+import { useFormat } from '@/hooks/ui/useFormat';
+import type { AmountTexts } from '@/interfaces/models';
 import { MAX_COMPACT_FONT_SCALE, typography } from '@/styles/theme';
 
 interface AmountFieldProps extends TextFieldOptions {
-  name: 'totalText' | 'tipText';
-  isSmall: boolean;
+  name: keyof AmountTexts | 'foreignAmountText';
+  variant: 'amount' | 'heading' | 'section';
 }
 
-export function AmountField({ isSmall, ...fieldProps }: AmountFieldProps): ReactElement {
+export function AmountField({ variant, ...fieldProps }: AmountFieldProps): ReactElement {
   const { t } = useTranslation();
   const form = useReceiptFormContext();
-  const variant = isSmall ? 'section' : 'amount';
+  const isSignAfterAmount = useFormat().language === 'de';
   const { fontFamily, fontSize } = typography[variant];
+  const euroSign = fieldProps.name !== 'foreignAmountText' && (
+    <AppText variant={variant} isCompact aria-hidden>
+      €
+    </AppText>
+  );
+
   return (
     <TextField
       form={form}
       isLabelVisible
       isErrorTextHidden
-      prefix={
-        <AppText variant={variant} isCompact aria-hidden>
-          €
-        </AppText>
-      }
+      prefix={!isSignAfterAmount && euroSign}
+      suffix={isSignAfterAmount && euroSign}
       placeholder={t('editor.amountPlaceholder')}
       inputMode="decimal"
       // The number pad has no return key. iOS adds a button, whose default label is English.
@@ -34,7 +39,7 @@ export function AmountField({ isSmall, ...fieldProps }: AmountFieldProps): React
       }
       autoComplete="off"
       maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-      style={{ fontFamily, fontSize }}
+      style={{ fontFamily, fontSize, textAlign: isSignAfterAmount ? 'right' : 'left' }}
       {...fieldProps}
     />
   );

@@ -1,80 +1,57 @@
-import type { ReactElement } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
+import { type ReactElement, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { FieldError } from '@/components/ui/FieldError';
-import { Notice } from '@/components/ui/Notice';
+import { LinkButton } from '@/components/ui/LinkButton';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { SMALL_INVOICE_LIMIT_CENTS } from '@/constants/limits';
 import { useReceiptFormContext } from '@/hooks/editor/useReceiptForm';
-import { useBreakpoints } from '@/hooks/ui/useBreakpoints';
-import { useFormat } from '@/hooks/ui/useFormat';
-import { layout } from '@/styles/layout';
-import { spacing } from '@/styles/theme';
-import { parseOptionalAmount } from '@/utils/money';
+import { showToast } from '@/stores/toastStore';
 
-import { AmountField } from './AmountField';
+import { EuroAmountFields } from './EuroAmountFields';
+import { ForeignAmountFields } from './ForeignAmountFields';
 
 export function AmountSection(): ReactElement {
   const { t } = useTranslation();
-  const { formatCents } = useFormat();
-  const { control, setFocus, trigger } = useReceiptFormContext();
-  const [totalText, tipText] = useWatch({ control, name: ['totalText', 'tipText'] });
-  const { errors } = useFormState({ control, name: ['totalText', 'tipText'] });
-  const totalCents = parseOptionalAmount(totalText).cents;
-  const tipCents = parseOptionalAmount(tipText).cents;
-  const { isNarrow } = useBreakpoints();
-  const needsSmallType =
-    isNarrow || totalText.length > '999.99'.length || tipText.length > '99.99'.length;
+  const { control, setValue } = useReceiptFormContext();
+  const [amountText, currency] = useWatch({
+    control,
+    name: ['foreignAmountText', 'foreignCurrency'],
+  });
+  const hasForeignInput = amountText !== '' || currency !== '';
+  const [isForeign, setIsForeign] = useState(hasForeignInput);
+
+  function setForeignInput(isShown: boolean): void {
+    setIsForeign(isShown);
+    setValue('foreignAmountText', isShown ? amountText : '');
+    setValue('foreignCurrency', isShown ? currency : '');
+  }
+
+  function removeForeignAmount(): void {
+    setForeignInput(false);
+    if (hasForeignInput)
+      showToast(t('editor.foreignRemoved'), {
+        label: t('common.undo'),
+        onPress: () => setForeignInput(true),
+      });
+  }
 
   return (
     <>
-      <SectionTitle title={t('editor.amount')} />
+      <SectionTitle
+        title={t('editor.amount')}
+        trailing={
+          isForeign ? (
+            <LinkButton label={t('editor.euroOnly')} onPress={removeForeignAmount} />
+          ) : (
+            <LinkButton label={t('editor.otherCurrency')} onPress={() => setIsForeign(true)} />
+          )
+        }
+      />
       <Card>
-        <View style={styles.fields}>
-          <View style={styles.total}>
-            <AmountField
-              name="totalText"
-              isSmall={needsSmallType}
-              label={t('editor.total')}
-              // The tip's upper limit is the total.
-              onChangeText={() => errors.tipText && void trigger('tipText')}
-              returnKeyType="next"
-              onSubmitEditing={() => setFocus('tipText')}
-            />
-          </View>
-          <View style={styles.tip}>
-            <AmountField
-              name="tipText"
-              isSmall={needsSmallType}
-              label={t('editor.tip')}
-              returnKeyType="done"
-            />
-          </View>
-        </View>
-        <FieldError error={errors.totalText} />
-        <FieldError error={errors.tipText} />
-        <View accessible style={layout.row}>
-          <AppText color="mutedText" style={layout.fill}>
-            {t('editor.sum')}
-          </AppText>
-          <AppText variant="section">
-            {totalCents === null || tipCents === null ? '–' : formatCents(totalCents + tipCents)}
-          </AppText>
-        </View>
-        {(totalCents ?? 0) > SMALL_INVOICE_LIMIT_CENTS && (
-          <Notice tone="warning" message={t('editor.hostOnBillHint')} />
-        )}
+        {isForeign && <ForeignAmountFields />}
+        <EuroAmountFields />
       </Card>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  fields: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
-  total: { flex: 5 },
-  tip: { flex: 4 },
-});

@@ -1,18 +1,22 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { memo, type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { useCheckAndSign } from '@/hooks/editor/useCheckAndSign';
-import { useReceiptFormContext } from '@/hooks/editor/useReceiptForm';
+import { BillSection } from '@/components/bill/BillSection';
+import type { CheckOptions } from '@/hooks/editor/useCheckAndSign';
+import { useRequestedFocus } from '@/hooks/editor/useRequestedFocus';
 import { useBreakpoints } from '@/hooks/ui/useBreakpoints';
+import type { Receipt } from '@/interfaces/models';
+import { isValidPerson } from '@/schemas/favouriteSchema';
 import type { CheckedField } from '@/schemas/receiptSchema';
 import { layout } from '@/styles/layout';
 import { spacing } from '@/styles/theme';
-import type { Autosaver } from '@/utils/autosaver';
+import { isCorrection } from '@/utils/receiptStatus';
 
 import { AmountSection } from './AmountSection';
-import { BillSection } from './BillSection';
+import { CorrectionNotice } from './CorrectionNotice';
+import { CorrectionRecords } from './CorrectionRecords';
 import { EditorFooter } from './EditorFooter';
 import { EditorScrollView } from './EditorScrollView';
 import { FieldAnchor, FieldViewsContext } from './FieldAnchor';
@@ -24,12 +28,17 @@ import { PlaceSection } from './PlaceSection';
 const SCROLL_MARGIN = 68;
 
 interface EditorBodyProps {
-  autosaver: Autosaver;
-  hasHostFields: boolean;
+  initialReceipt: Receipt;
+  saveNow: CheckOptions['saveNow'];
 }
 
 /** Subscribes to no form value, so that typing re-renders only the section of the field. */
-export function EditorBody({ autosaver, hasHostFields }: EditorBodyProps): ReactElement {
+export const EditorBody = memo(function EditorBody({
+  initialReceipt,
+  saveNow,
+}: EditorBodyProps): ReactElement {
+  const { id, hostName, hostCompany } = initialReceipt;
+  const hasHostFields = !isValidPerson({ name: hostName, company: hostCompany });
   const { isWide } = useBreakpoints();
   const isMotionReduced = useReducedMotion();
   const [top, setTop] = useState(0);
@@ -47,7 +56,7 @@ export function EditorBody({ autosaver, hasHostFields }: EditorBodyProps): React
     });
   }
 
-  const checkAndSign = useCheckAndSign(useReceiptFormContext(), autosaver, scrollToField);
+  useRequestedFocus(scrollToField);
 
   return (
     <>
@@ -64,29 +73,31 @@ export function EditorBody({ autosaver, hasHostFields }: EditorBodyProps): React
         <EditorScrollView ref={scrollViewRef} top={top}>
           <View ref={pageRef} style={[layout.page, styles.page]}>
             <FieldViewsContext value={fieldViews}>
+              {isCorrection(initialReceipt) && <CorrectionNotice receiptId={id} />}
               {!isWide && (
-                <FieldAnchor fields={['billPhotoUri', 'mealDate']}>
-                  <BillSection />
+                <FieldAnchor fields={['bill']}>
+                  <View>
+                    <BillSection />
+                  </View>
                 </FieldAnchor>
               )}
+              <AmountSection />
               <PlaceSection />
               <OccasionSection hasHostFields={hasHostFields} />
               <ParticipantsSection hasHostFields={hasHostFields} />
-              <FieldAnchor fields={['totalText', 'tipText']}>
-                <AmountSection />
-              </FieldAnchor>
+              {isCorrection(initialReceipt) && <CorrectionRecords receiptId={id} />}
             </FieldViewsContext>
           </View>
         </EditorScrollView>
       </View>
-      <EditorFooter onCheckAndSign={checkAndSign} />
+      <EditorFooter saveNow={saveNow} scrollToField={scrollToField} />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // The scroll view's page has its own horizontal padding.
   columns: { gap: spacing.sm, paddingRight: spacing.sm },
-  billColumn: { width: '42%', maxHeight: 640, paddingBottom: spacing.xl },
+  billColumn: { width: '42%', maxHeight: 780, paddingBottom: spacing.xl },
   page: { paddingBottom: spacing.xl },
 });

@@ -3,13 +3,18 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
-import { type ReceiptFormValues, useReceiptFormContext } from '@/hooks/editor/useReceiptForm';
+import { useBillPages } from '@/hooks/bill/useBillPages';
+import { type CheckOptions, useCheckAndSign } from '@/hooks/editor/useCheckAndSign';
+import { useEditorParams } from '@/hooks/editor/useEditorParams';
+import { useReceiptFormContext } from '@/hooks/editor/useReceiptForm';
+import type { PageState } from '@/interfaces/bill';
+import type { ReceiptEntry } from '@/interfaces/models';
 import { listFailingFields } from '@/schemas/receiptSchema';
 import { useWasFocusedLast } from '@/stores/lastFocusedFieldStore';
 import { layout } from '@/styles/layout';
@@ -17,35 +22,48 @@ import { colors, radii, spacing } from '@/styles/theme';
 
 import { SECTION_BY_FIELD, SECTIONS } from './sections';
 
-function countDoneSections(values: ReceiptFormValues): number {
-  const failingSections = uniq(listFailingFields(values).map((field) => SECTION_BY_FIELD[field]));
+function countDoneSections(entry: ReceiptEntry, pageStates: PageState[]): number {
+  const failingSections = uniq(
+    listFailingFields(entry, pageStates).map((field) => SECTION_BY_FIELD[field]),
+  );
   return SECTIONS.length - failingSections.length;
 }
 
-export function EditorFooter({ onCheckAndSign }: { onCheckAndSign: () => void }): ReactElement {
+export function EditorFooter(checkOptions: CheckOptions): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const doneCount = useWatch({
-    control: useReceiptFormContext().control,
-    compute: countDoneSections,
-  });
+  const { control, getValues } = useReceiptFormContext();
+  const check = useCheckAndSign(checkOptions);
+  const pageStates =
+    useBillPages(useEditorParams().receiptId).data?.map(({ state }) => state) ?? [];
+  // Renders again only when the set of failing fields changes, and not on every keystroke.
+  useWatch({ control, compute: (entry) => listFailingFields(entry, []) });
+  const doneCount = countDoneSections(getValues(), pageStates);
+  const isWaiting = check.isPending && pageStates.includes('preparing');
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   // The other fields need the space above the keyboard for their suggestions.
-  const isAboveKeyboard = useWasFocusedLast(['totalText', 'tipText']);
+  const isAboveKeyboard = useWasFocusedLast(['totalText', 'paidText', 'tipText']);
 
   return (
     <KeyboardStickyView enabled={isAboveKeyboard} offset={{ opened: insets.bottom }}>
       <BottomBar>
-        <View style={layout.row}>
-          <View style={styles.bars}>
-            {SECTIONS.map((section, index) => (
-              <View key={section} style={[styles.bar, index < doneCount && styles.doneBar]} />
-            ))}
+        {!isKeyboardVisible && (
+          <View style={layout.row}>
+            <View style={styles.bars}>
+              {SECTIONS.map((section, index) => (
+                <View key={section} style={[styles.bar, index < doneCount && styles.doneBar]} />
+              ))}
+            </View>
+            <AppText variant="caption" color="mutedText" isCompact>
+              {t('editor.progress', { doneCount, sectionCount: SECTIONS.length })}
+            </AppText>
           </View>
-          <AppText variant="caption" color="mutedText" isCompact>
-            {t('editor.progress', { doneCount, sectionCount: SECTIONS.length })}
-          </AppText>
-        </View>
-        <Button label={t('editor.checkAndSign')} onPress={onCheckAndSign} />
+        )}
+        <Button
+          label={isWaiting ? t('editor.waitingForBill') : t('editor.checkAndSign')}
+          isBusy={isWaiting}
+          onPress={check.runOnce}
+        />
       </BottomBar>
     </KeyboardStickyView>
   );

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { FavouriteRow } from '@/components/favourites/FavouriteRow';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { Sheet } from '@/components/ui/Sheet';
-import { useCountFavouriteUse } from '@/hooks/favourites/useFavourites';
 import type { Favourite } from '@/interfaces/models';
 
 import { FavouriteSearch } from './FavouriteSearch';
@@ -17,13 +16,11 @@ interface FavouritePickerProps {
 /** The "Favourites" link of a section and the single-select sheet that it opens. */
 export function FavouritePicker({ kind, onSelect }: FavouritePickerProps): ReactElement {
   const { t } = useTranslation();
-  const countFavouriteUse = useCountFavouriteUse();
   const [isOpen, setIsOpen] = useState(false);
 
   function selectFavourite(favourite: Favourite): void {
     setIsOpen(false);
     onSelect(favourite);
-    countFavouriteUse(favourite.id);
   }
 
   return (

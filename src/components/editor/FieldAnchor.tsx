@@ -1,8 +1,8 @@
 import { createContext, type ReactElement, type ReactNode, use } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { CheckedField } from '@/schemas/receiptSchema';
-import { spacing } from '@/styles/theme';
+import { layout } from '@/styles/layout';
 
 /** The view of each checked field in the editor's scroll view. */
 export const FieldViewsContext = createContext<Map<CheckedField, View | null> | null>(null);
@@ -19,13 +19,9 @@ export function FieldAnchor({ fields, children }: FieldAnchorProps): ReactElemen
   return (
     <View
       ref={(view) => fields.forEach((field) => fieldViews?.set(field, view))}
-      style={styles.anchor}
+      style={layout.stack}
     >
       {children}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  anchor: { gap: spacing.md },
-});

@@ -5,37 +5,24 @@ import { useTranslation } from 'react-i18next';
 import { FavouriteRow } from '@/components/favourites/FavouriteRow';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
-import { Icon } from '@/components/ui/Icon';
-import { Sheet } from '@/components/ui/Sheet';
+import { CheckMark } from '@/components/ui/CheckMark';
+import { EditingSheet } from '@/components/ui/EditingSheet';
 import { SheetFooter } from '@/components/ui/SheetFooter';
 import { useGuestActions } from '@/hooks/editor/useGuestActions';
 import { useReceiptFormContext } from '@/hooks/editor/useReceiptForm';
-import { useCountFavouriteUse } from '@/hooks/favourites/useFavourites';
 import type { Favourite } from '@/interfaces/models';
 import { includesPerson, listParticipants, toPerson } from '@/utils/participants';
 
 import { FavouriteSearch } from './FavouriteSearch';
 
-function CheckMark({ isChecked }: { isChecked: boolean }): ReactElement {
-  return isChecked ? (
-    <Icon name="checkmark-circle" size={28} color="accentStrong" />
-  ) : (
-    <Icon name="ellipse-outline" size={28} color="controlBorder" />
-  );
-}
-
 export function GuestPickerSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const { addGuest } = useGuestActions();
-  const countFavouriteUse = useCountFavouriteUse();
   const participants = listParticipants(useReceiptFormContext().getValues());
   const [selection, setSelection] = useState<Favourite[]>([]);
 
   function addSelection(): void {
-    for (const favourite of selection) {
-      const isAdded = addGuest({ ...toPerson(favourite), source: 'favourite' });
-      if (isAdded) countFavouriteUse(favourite.id);
-    }
+    for (const favourite of selection) addGuest({ ...toPerson(favourite), source: 'favourite' });
     onClose();
   }
 
@@ -57,7 +44,11 @@ export function GuestPickerSheet({ onClose }: { onClose: () => void }): ReactEle
   }
 
   return (
-    <Sheet title={t('guests.fromFavourites')} onClose={onClose}>
+    <EditingSheet
+      title={t('guests.fromFavourites')}
+      isDirty={selection.length > 0}
+      onClose={onClose}
+    >
       <FavouriteSearch kind="person" renderRow={renderRow} />
       <SheetFooter>
         <Button
@@ -66,6 +57,6 @@ export function GuestPickerSheet({ onClose }: { onClose: () => void }): ReactEle
           onPress={addSelection}
         />
       </SheetFooter>
-    </Sheet>
+    </EditingSheet>
   );
 }

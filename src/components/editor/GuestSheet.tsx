@@ -5,9 +5,10 @@ import type { ScrollView } from 'react-native';
 
 import { FormSheet } from '@/components/ui/FormSheet';
 import { Notice } from '@/components/ui/Notice';
+import { useFieldOptions } from '@/components/ui/useFieldOptions';
+import { useEditorParams } from '@/hooks/editor/useEditorParams';
 import { useGuestForm } from '@/hooks/editor/useGuestForm';
 import { useReceiptFormContext } from '@/hooks/editor/useReceiptForm';
-import { useFieldOptions } from '@/hooks/ui/useFieldOptions';
 import type { Guest, Suggestion } from '@/interfaces/models';
 import { useServices } from '@/providers/ServicesProvider';
 import { buildPersonKey, listParticipants } from '@/utils/participants';
@@ -30,18 +31,20 @@ export function GuestSheet({ guest, isContactsDenied, onClose }: GuestSheetProps
   const { t } = useTranslation();
   const { system } = useServices();
   const getFieldOptions = useFieldOptions();
-  const receipt = useReceiptFormContext().getValues();
-  const { form, submitAndClose, submitAndContinue } = useGuestForm(guest, onClose);
-  const [label, detail, isFavourite] = useWatch({
+  const { receiptId } = useEditorParams();
+  const participants = listParticipants(useReceiptFormContext().getValues());
+  const { form, pastedPersons, submitAndClose, submitAndContinue } = useGuestForm(guest, onClose);
+  const [name, company, isFavourite] = useWatch({
     control: form.control,
-    name: ['label', 'detail', 'isFavourite'],
+    name: ['name', 'company', 'isFavourite'],
   });
   const scrollViewRef = useRef<ScrollView>(null);
   const isNew = guest.id === undefined;
+  const isList = pastedPersons.length > 0;
 
   function fillPerson(suggestion: Suggestion): void {
-    form.setValue('label', suggestion.label, MARK_DIRTY_AND_VALIDATE);
-    form.setValue('detail', suggestion.detail, MARK_DIRTY_AND_VALIDATE);
+    form.setValue('name', suggestion.label, MARK_DIRTY_AND_VALIDATE);
+    form.setValue('company', suggestion.detail, MARK_DIRTY_AND_VALIDATE);
     form.setValue('source', suggestion.source);
   }
 
@@ -49,8 +52,13 @@ export function GuestSheet({ guest, isContactsDenied, onClose }: GuestSheetProps
     <FormSheet
       title={isNew ? t('guests.addTitle') : t('guests.editTitle')}
       isDirty={form.formState.isDirty}
-      submitAction={{ label: t('common.done'), onPress: submitAndClose }}
-      secondaryAction={isNew ? { label: t('guests.next'), onPress: submitAndContinue } : undefined}
+      submitAction={{
+        label: isList ? t('guests.addCount', { count: pastedPersons.length }) : t('common.done'),
+        onPress: submitAndClose,
+      }}
+      secondaryAction={
+        isNew && !isList ? { label: t('guests.next'), onPress: submitAndContinue } : undefined
+      }
       scrollViewRef={scrollViewRef}
       onClose={onClose}
     >
@@ -64,33 +72,39 @@ export function GuestSheet({ guest, isContactsDenied, onClose }: GuestSheetProps
       <AutocompleteField
         {...getFieldOptions('name')}
         form={form}
-        name="label"
+        name="name"
+        // A single-line field would turn the line breaks of a pasted list into spaces.
+        multiline
+        scrollEnabled={false}
         isLabelVisible
         autoFocus={isNew}
         areChipsHidden
         suggestionScope={{
           kind: 'person',
-          receiptId: receipt.id,
-          excludedKeys: listParticipants(receipt).map(buildPersonKey),
+          receiptId,
+          excludedKeys: participants.map(buildPersonKey),
         }}
         onSelect={fillPerson}
         returnKeyType="next"
-        onSubmitEditing={() => form.setFocus('detail')}
+        onSubmitEditing={() => form.setFocus('company')}
       />
+      {isList && <Notice tone="info" message={t('guests.pastedList')} />}
       <AutocompleteField
         {...getFieldOptions('company')}
         form={form}
-        name="detail"
+        name="company"
         isLabelVisible
-        suggestionScope={{ kind: 'company', receiptId: receipt.id }}
-        onSelect={(suggestion) => form.setValue('detail', suggestion.label, MARK_DIRTY_AND_VALIDATE)}
+        suggestionScope={{ kind: 'company', receiptId }}
+        onSelect={(suggestion) =>
+          form.setValue('company', suggestion.label, MARK_DIRTY_AND_VALIDATE)
+        }
         // On a short screen, this makes room for the suggestions below the field.
         onFocusChange={(isFocused) => isFocused && scrollViewRef.current?.scrollToEnd()}
         returnKeyType="done"
         onSubmitEditing={submitAndClose}
       />
       <FavouriteToggle
-        input={{ kind: 'person', label, detail }}
+        input={{ kind: 'person', label: name, detail: company }}
         label={t('guests.saveAsFavourite')}
         isOn={isFavourite}
         onChange={(isOn) => form.setValue('isFavourite', isOn)}

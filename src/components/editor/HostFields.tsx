@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { TextField } from '@/components/ui/TextField';
+import { useFieldOptions } from '@/components/ui/useFieldOptions';
 import { useReceiptFormContext } from '@/hooks/editor/useReceiptForm';
-import { useFieldOptions } from '@/hooks/ui/useFieldOptions';
 
 import { FieldAnchor } from './FieldAnchor';
 

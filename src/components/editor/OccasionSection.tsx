@@ -3,13 +3,12 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
-import { Notice } from '@/components/ui/Notice';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { setFieldValue, useReceiptFormContext } from '@/hooks/editor/useReceiptForm';
+import { useFieldOptions } from '@/components/ui/useFieldOptions';
+import { useEditorParams } from '@/hooks/editor/useEditorParams';
+import { useReceiptFormContext } from '@/hooks/editor/useReceiptForm';
 import { useDeferredKeyboardDismiss } from '@/hooks/ui/useDeferredKeyboardDismiss';
-import { useFieldOptions } from '@/hooks/ui/useFieldOptions';
 import type { FavouriteValues } from '@/schemas/favouriteSchema';
-import { isVagueOccasion } from '@/utils/hints';
 
 import { AutocompleteField } from './AutocompleteField';
 import { FavouritePicker } from './FavouritePicker';
@@ -19,6 +18,7 @@ import { FieldAnchor } from './FieldAnchor';
 export function OccasionSection({ hasHostFields }: { hasHostFields: boolean }): ReactElement {
   const { t } = useTranslation();
   const form = useReceiptFormContext();
+  const { receiptId } = useEditorParams();
   const getFieldOptions = useFieldOptions();
   const dismissKeyboard = useDeferredKeyboardDismiss();
   const [occasion, isToggled] = useWatch({
@@ -27,7 +27,7 @@ export function OccasionSection({ hasHostFields }: { hasHostFields: boolean }): 
   });
 
   function fillOccasion({ label }: FavouriteValues): void {
-    setFieldValue(form, 'occasion', label);
+    form.setValue('occasion', label);
     dismissKeyboard();
   }
 
@@ -43,15 +43,12 @@ export function OccasionSection({ hasHostFields }: { hasHostFields: boolean }): 
             {...getFieldOptions('occasion')}
             form={form}
             name="occasion"
-            suggestionScope={{ kind: 'occasion', receiptId: form.getValues('id') }}
+            suggestionScope={{ kind: 'occasion', receiptId }}
             onSelect={fillOccasion}
             returnKeyType={hasHostFields ? 'next' : 'done'}
             onSubmitEditing={hasHostFields ? () => form.setFocus('hostName') : undefined}
           />
         </FieldAnchor>
-        {isVagueOccasion(occasion) && (
-          <Notice tone="warning" message={t('editor.genericOccasionHint')} />
-        )}
         {occasion !== '' && (
           <FavouriteToggle
             input={{ kind: 'occasion', label: occasion, detail: '' }}

@@ -9,6 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { FieldError } from '@/components/ui/FieldError';
 import { SectionTitle } from '@/components/ui/SectionTitle';
+import { useEditorParams } from '@/hooks/editor/useEditorParams';
 import { type NewGuest, useGuestActions } from '@/hooks/editor/useGuestActions';
 import { useReceiptFormContext } from '@/hooks/editor/useReceiptForm';
 import { useAction } from '@/hooks/useAction';
@@ -30,6 +31,7 @@ import { SuggestionChips } from './SuggestionChips';
 export function ParticipantsSection({ hasHostFields }: { hasHostFields: boolean }): ReactElement {
   const { t } = useTranslation();
   const form = useReceiptFormContext();
+  const { receiptId } = useEditorParams();
   const {
     field: { ref, value: guests },
     fieldState: { error },
@@ -85,7 +87,7 @@ export function ParticipantsSection({ hasHostFields }: { hasHostFields: boolean 
             request={{
               kind: 'person',
               query: '',
-              receiptId: form.getValues('id'),
+              receiptId,
               excludedKeys: listParticipants(form.getValues()).map(buildPersonKey),
             }}
             onSelect={(suggestion) =>

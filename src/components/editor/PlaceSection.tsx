@@ -5,19 +5,24 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { TextField } from '@/components/ui/TextField';
-import { setFieldValue, useReceiptFormContext } from '@/hooks/editor/useReceiptForm';
+import { useFieldOptions } from '@/components/ui/useFieldOptions';
+import { useEditorParams } from '@/hooks/editor/useEditorParams';
+import { useReceiptFormContext } from '@/hooks/editor/useReceiptForm';
 import { useDeferredKeyboardDismiss } from '@/hooks/ui/useDeferredKeyboardDismiss';
-import { useFieldOptions } from '@/hooks/ui/useFieldOptions';
 import type { FavouriteValues } from '@/schemas/favouriteSchema';
+import { useWasFocusedLast } from '@/stores/lastFocusedFieldStore';
 
 import { AutocompleteField } from './AutocompleteField';
 import { FavouritePicker } from './FavouritePicker';
 import { FavouriteToggle } from './FavouriteToggle';
 import { FieldAnchor } from './FieldAnchor';
+import { KnownAddresses } from './KnownAddresses';
 
 export function PlaceSection(): ReactElement {
   const { t } = useTranslation();
   const form = useReceiptFormContext();
+  const { receiptId } = useEditorParams();
+  const isTypingName = useWasFocusedLast(['placeName']);
   const getFieldOptions = useFieldOptions();
   const dismissKeyboard = useDeferredKeyboardDismiss();
   const [name, address, isToggled] = useWatch({
@@ -26,8 +31,8 @@ export function PlaceSection(): ReactElement {
   });
 
   function fillPlace({ label, detail }: FavouriteValues): void {
-    setFieldValue(form, 'placeName', label);
-    setFieldValue(form, 'placeAddress', detail);
+    form.setValue('placeName', label);
+    form.setValue('placeAddress', detail);
     dismissKeyboard();
   }
 
@@ -43,7 +48,7 @@ export function PlaceSection(): ReactElement {
             {...getFieldOptions('placeName')}
             form={form}
             name="placeName"
-            suggestionScope={{ kind: 'place', receiptId: form.getValues('id') }}
+            suggestionScope={{ kind: 'place', receiptId }}
             onSelect={fillPlace}
             returnKeyType="next"
             onSubmitEditing={() => form.setFocus('placeAddress')}
@@ -58,6 +63,9 @@ export function PlaceSection(): ReactElement {
             onSubmitEditing={() => form.setFocus('occasion')}
           />
         </FieldAnchor>
+        {name !== '' && address === '' && !isTypingName && (
+          <KnownAddresses placeName={name} onSelect={fillPlace} />
+        )}
         {name !== '' && (
           <FavouriteToggle
             input={{ kind: 'place', label: name, detail: address }}

@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,30 +6,31 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
+import { useEditorParams } from '@/hooks/editor/useEditorParams';
 import { useGuestActions } from '@/hooks/editor/useGuestActions';
 import { useReceiptFormContext } from '@/hooks/editor/useReceiptForm';
+import { usePreviousVisit } from '@/hooks/favourites/useSuggestions';
 import { useFormat } from '@/hooks/ui/useFormat';
-import { useServices } from '@/providers/ServicesProvider';
-import { findPreviousVisit } from '@/services/favourites/suggestions';
 import { layout } from '@/styles/layout';
 import { colors, radii, spacing } from '@/styles/theme';
+import { cleanAddress } from '@/utils/address';
 import { joinNames } from '@/utils/participants';
 
 /** Offers the guests of the latest earlier receipt at the same place. */
 export function SameGuestsRow(): ReactElement | null {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
-  const services = useServices();
+  const { receiptId } = useEditorParams();
   const { addGuest } = useGuestActions();
-  const [id, mealDate, placeName, placeAddress] = useWatch({
+  const [mealDate, placeName, placeAddress] = useWatch({
     control: useReceiptFormContext().control,
-    name: ['id', 'mealDate', 'placeName', 'placeAddress'],
+    name: ['mealDate', 'placeName', 'placeAddress'],
   });
-  const visit = { id, mealDate, placeName, placeAddress };
-  const { data: previousVisit } = useQuery({
-    queryKey: ['previousVisit', visit],
-    queryFn: () => findPreviousVisit(services, visit),
-    enabled: placeName !== '' && placeAddress !== '',
+  const previousVisit = usePreviousVisit({
+    id: receiptId,
+    mealDate,
+    placeName,
+    placeAddress: cleanAddress(placeAddress),
   });
   if (!previousVisit) return null;
 

@@ -1,4 +1,3 @@
-import truncate from 'lodash/truncate';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
@@ -8,15 +7,26 @@ import { type SuggestionProps, useSuggestions } from '@/hooks/favourites/useSugg
 import type { Suggestion, SuggestionKind } from '@/interfaces/models';
 import { buildSuggestionKey } from '@/services/favourites/suggestions';
 
-const MAX_LABEL_LENGTH = 48;
+/** Fits the card on the smallest phone. A longer label takes two lines. */
+const MAX_CHIP_WIDTH = 250;
+const LABEL_START_LENGTH = 26;
+const LABEL_END_LENGTH = 22;
+
+/** Keeps the end, at which similar occasions and addresses usually differ. */
+function shortenLabel(label: string): string {
+  const characters = [...label];
+  if (characters.length <= LABEL_START_LENGTH + LABEL_END_LENGTH) return label;
+  return [
+    ...characters.slice(0, LABEL_START_LENGTH),
+    '… ',
+    ...characters.slice(-LABEL_END_LENGTH),
+  ].join('');
+}
 
 /** Adds the company or address if another suggestion has the same label. */
 function buildChipLabel({ label, detail }: Suggestion, suggestions: Suggestion[]): string {
   const isAmbiguous = suggestions.filter((other) => other.label === label).length > 1;
-  return truncate(isAmbiguous && detail ? `${label} · ${detail}` : label, {
-    length: MAX_LABEL_LENGTH,
-    omission: '…',
-  });
+  return shortenLabel(isAmbiguous && detail ? `${label} · ${detail}` : label);
 }
 
 function getChipIcon(kind: SuggestionKind, { favouriteId }: Suggestion): IconName {
@@ -25,8 +35,8 @@ function getChipIcon(kind: SuggestionKind, { favouriteId }: Suggestion): IconNam
   return favouriteId ? 'star' : 'time-outline';
 }
 
-export function SuggestionChips(props: SuggestionProps): ReactElement | null {
-  const { suggestions, selectSuggestion } = useSuggestions(props);
+export function SuggestionChips({ request, onSelect }: SuggestionProps): ReactElement | null {
+  const suggestions = useSuggestions(request);
   if (suggestions.length === 0) return null;
 
   return (
@@ -36,10 +46,11 @@ export function SuggestionChips(props: SuggestionProps): ReactElement | null {
           key={buildSuggestionKey(suggestion)}
           variant="muted"
           isSmall
-          icon={getChipIcon(props.request.kind, suggestion)}
+          icon={getChipIcon(request.kind, suggestion)}
           iconColor="mutedText"
           label={buildChipLabel(suggestion, suggestions)}
-          onPress={() => selectSuggestion(suggestion)}
+          onPress={() => onSelect(suggestion)}
+          style={{ maxWidth: MAX_CHIP_WIDTH }}
         />
       ))}
     </ChipRow>

@@ -7,8 +7,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { type SuggestionProps, useSuggestions } from '@/hooks/favourites/useSuggestions';
 import { spacing } from '@/styles/theme';
 
-export function SuggestionList(props: SuggestionProps): ReactElement | null {
-  const { suggestions, selectSuggestion } = useSuggestions(props);
+export function SuggestionList({ request, onSelect }: SuggestionProps): ReactElement | null {
+  const suggestions = useSuggestions(request);
   if (suggestions.length === 0) return null;
 
   return (
@@ -27,7 +27,7 @@ export function SuggestionList(props: SuggestionProps): ReactElement | null {
             }
             title={suggestion.label}
             subtitle={suggestion.detail}
-            onPress={() => selectSuggestion(suggestion)}
+            onPress={() => onSelect(suggestion)}
             style={styles.row}
           />
         </Fragment>

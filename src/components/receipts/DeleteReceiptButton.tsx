@@ -4,30 +4,49 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { IconButton } from '@/components/ui/IconButton';
+import { useReceiptDetail } from '@/hooks/receipts/useReceipt';
 import { useAction } from '@/hooks/useAction';
 import { deleteReceipt } from '@/services/receipts/deleteReceipt';
 
-interface DeleteReceiptButtonProps {
+import { ConsequenceNotices } from './ConsequenceNotices';
+
+interface DeleteSheetProps {
   receiptId: string;
-  onDeleted?: () => void;
+  onClose: () => void;
 }
 
-/** Asks for confirmation, deletes the receipt and leaves the screen. */
-export function DeleteReceiptButton({
-  receiptId,
-  onDeleted,
-}: DeleteReceiptButtonProps): ReactElement {
+function DeleteSheet({ receiptId, onClose }: DeleteSheetProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { data: detail, isPending } = useReceiptDetail(receiptId);
   const deletion = useAction(
     async (services) => {
       await deleteReceipt(services, receiptId);
-      onDeleted?.();
       navigation.goBack();
     },
     { receiptId },
   );
+  if (isPending) return null;
+
+  return (
+    <ConfirmationSheet
+      icon="trash-outline"
+      tone="danger"
+      title={t('receipts.deleteTitle')}
+      message={t('receipts.deleteMessage')}
+      confirmAction={{ label: t('common.delete'), onPress: deletion.runOnce }}
+      isBusy={deletion.isPending}
+      onClose={onClose}
+    >
+      {detail && <ConsequenceNotices action="delete" detail={detail} />}
+    </ConfirmationSheet>
+  );
+}
+
+/** Asks for confirmation, deletes the receipt and leaves the screen. */
+export function DeleteReceiptButton({ receiptId }: { receiptId: string }): ReactElement {
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
     <>
@@ -36,17 +55,7 @@ export function DeleteReceiptButton({
         label={t('common.delete')}
         onPress={() => setIsSheetOpen(true)}
       />
-      {isSheetOpen && (
-        <ConfirmationSheet
-          icon="trash-outline"
-          tone="danger"
-          title={t('receipts.deleteTitle')}
-          message={t('receipts.deleteMessage')}
-          confirmAction={{ label: t('common.delete'), onPress: deletion.runOnce }}
-          isBusy={deletion.isPending}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
+      {isSheetOpen && <DeleteSheet receiptId={receiptId} onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Logo } from '@/components/ui/Logo';
+import { useRestoreBackup } from '@/hooks/backup/useBackup';
 import { useCreateReceipt } from '@/hooks/receipts/useCreateReceipt';
 import { useBreakpoints } from '@/hooks/ui/useBreakpoints';
 import { colors, radii, spacing } from '@/styles/theme';
@@ -13,6 +14,7 @@ export function NoReceipts(): ReactElement {
   const { t } = useTranslation();
   const { isShort } = useBreakpoints();
   const createReceipt = useCreateReceipt();
+  const restoreBackup = useRestoreBackup();
   return (
     <EmptyState
       illustration={
@@ -26,6 +28,13 @@ export function NoReceipts(): ReactElement {
       message={t('receipts.emptyMessage')}
     >
       <Button icon="add" label={t('receipts.new')} onPress={createReceipt} />
+      <Button
+        variant="plain"
+        isSmall
+        icon="refresh"
+        label={t('backup.restore')}
+        onPress={restoreBackup}
+      />
     </EmptyState>
   );
 }

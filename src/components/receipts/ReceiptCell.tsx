@@ -2,15 +2,15 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { CardCell, type CellPosition } from '@/components/ui/CardCell';
-import { SectionTitle } from '@/components/ui/SectionTitle';
-import { useFormat } from '@/hooks/ui/useFormat';
-import type { ReceiptSummary } from '@/interfaces/models';
+import type { ReceiptListItem } from '@/interfaces/models';
 import { layout } from '@/styles/layout';
+import { getMonth } from '@/utils/calendarDate';
 
+import { MonthHeading } from './MonthHeading';
 import { ReceiptRow } from './ReceiptRow';
 
 interface ReceiptCellProps extends CellPosition {
-  receipt: ReceiptSummary;
+  receipt: ReceiptListItem;
 }
 
 const ReceiptCell = memo(function ReceiptCell({
@@ -18,10 +18,9 @@ const ReceiptCell = memo(function ReceiptCell({
   isFirst,
   isLast,
 }: ReceiptCellProps): ReactElement {
-  const { formatDate } = useFormat();
   return (
     <View style={layout.page}>
-      {isFirst && <SectionTitle title={formatDate(receipt.mealDate, 'monthYear')} />}
+      {isFirst && <MonthHeading month={getMonth(receipt.mealDate)} totals={receipt.monthTotals} />}
       <CardCell isFirst={isFirst} isLast={isLast}>
         <ReceiptRow receipt={receipt} />
       </CardCell>
@@ -29,21 +28,18 @@ const ReceiptCell = memo(function ReceiptCell({
   );
 });
 
-function getMonth(receipt?: ReceiptSummary): string | undefined {
-  return receipt?.mealDate.slice(0, 'YYYY-MM'.length);
-}
-
-/** The receipts of a month form one card, and the first of them has the month as its title. */
+/** The receipts of a month form one card, and the first of them has the month as its heading. */
 export function renderReceiptCell(
-  receipt: ReceiptSummary,
-  previousReceipt?: ReceiptSummary,
-  nextReceipt?: ReceiptSummary,
+  receipt: ReceiptListItem,
+  previousReceipt?: ReceiptListItem,
+  nextReceipt?: ReceiptListItem,
 ): ReactElement {
+  const month = getMonth(receipt.mealDate);
   return (
     <ReceiptCell
       receipt={receipt}
-      isFirst={getMonth(receipt) !== getMonth(previousReceipt)}
-      isLast={getMonth(receipt) !== getMonth(nextReceipt)}
+      isFirst={!previousReceipt?.mealDate.startsWith(month)}
+      isLast={!nextReceipt?.mealDate.startsWith(month)}
     />
   );
 }

@@ -6,38 +6,51 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
-import { useBreakpoints } from '@/hooks/ui/useBreakpoints';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { describeMissingFields } from '@/i18n/describeMissingFields';
-import type { ReceiptSummary } from '@/interfaces/models';
+import type { ReceiptListItem } from '@/interfaces/models';
 import { listFailingFields } from '@/schemas/receiptSchema';
 import { layout } from '@/styles/layout';
-import { colors, radii, spacing } from '@/styles/theme';
-import { isEditable } from '@/utils/receiptStatus';
+import { type ColorName, colors, radii, spacing } from '@/styles/theme';
+import { joinNames } from '@/utils/participants';
+import { isCorrection, isEditable } from '@/utils/receiptStatus';
 
 import { StatusBadge } from './StatusBadge';
 
-function describeReceipt(t: TFunction, receipt: ReceiptSummary): string {
+function describeReceipt(t: TFunction, receipt: ReceiptListItem): string {
   if (receipt.status !== 'draft') return receipt.occasion;
-  const failingFields = listFailingFields(receipt);
+  const failingFields = listFailingFields(receipt, receipt.pageStates);
   // A signed receipt that was reverted to a draft has no failing field.
   return describeMissingFields(t, failingFields.length > 0 ? failingFields : ['signature']);
 }
 
-export function ReceiptRow({ receipt }: { receipt: ReceiptSummary }): ReactElement {
+/** The third line names the guests, unless something needs the user's attention. */
+function getRemark(t: TFunction, receipt: ReceiptListItem): { text: string; color: ColorName } {
+  if (receipt.hasFailedUpload) return { text: t('receipts.uploadFailed'), color: 'danger' };
+  if (isCorrection(receipt)) return { text: t('receipts.correction'), color: 'info' };
+  return { text: joinNames(receipt.guests, 1), color: 'mutedText' };
+}
+
+export function ReceiptRow({ receipt }: { receipt: ReceiptListItem }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isNarrow } = useBreakpoints();
   const { formatCents, formatDate } = useFormat();
   const { id, status, mealDate, totalCents } = receipt;
   const title = receipt.placeName || t('receipts.noPlace');
   const description = describeReceipt(t, receipt);
   const total = totalCents === null ? '' : formatCents(totalCents);
-  const totalText = <AppText variant="bodyStrong">{total}</AppText>;
+  const remark = getRemark(t, receipt);
 
   return (
     <Touchable
-      aria-label={[title, formatDate(mealDate, 'date'), total, t(`status.${status}`), description]
+      aria-label={[
+        title,
+        formatDate(mealDate, 'date'),
+        total,
+        t(`status.${status}`),
+        description,
+        remark.text,
+      ]
         .filter(Boolean)
         .join(', ')}
       onPress={() =>
@@ -53,7 +66,7 @@ export function ReceiptRow({ receipt }: { receipt: ReceiptSummary }): ReactEleme
           {formatDate(mealDate, 'month')}
         </AppText>
       </View>
-      <View style={styles.lines}>
+      <View style={layout.fill}>
         <View style={layout.row}>
           <AppText
             variant="bodyStrong"
@@ -63,25 +76,17 @@ export function ReceiptRow({ receipt }: { receipt: ReceiptSummary }): ReactEleme
           >
             {title}
           </AppText>
-          {!isNarrow && totalText}
+          <AppText variant="bodyStrong">{total}</AppText>
         </View>
+        <AppText variant="caption" color="mutedText" numberOfLines={status === 'draft' ? 2 : 1}>
+          {description}
+        </AppText>
         <View style={layout.row}>
-          <AppText
-            variant="caption"
-            color="mutedText"
-            numberOfLines={status === 'draft' ? 2 : 1}
-            style={layout.fill}
-          >
-            {description}
+          <AppText variant="caption" color={remark.color} numberOfLines={1} style={layout.fill}>
+            {remark.text}
           </AppText>
-          {!isNarrow && <StatusBadge status={status} />}
+          <StatusBadge status={status} />
         </View>
-        {isNarrow && (
-          <View style={[layout.row, styles.thirdLine]}>
-            <StatusBadge status={status} />
-            {totalText}
-          </View>
-        )}
       </View>
     </Touchable>
   );
@@ -103,6 +108,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceMuted,
   },
   month: { marginTop: -3 },
-  lines: { flex: 1, gap: 2 },
-  thirdLine: { flexWrap: 'wrap', justifyContent: 'space-between', marginTop: 2 },
 });

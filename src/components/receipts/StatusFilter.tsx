@@ -11,7 +11,7 @@ export const StatusFilter = memo(function StatusFilter(): ReactElement {
   const selectedStatus = useReceiptFilterStore(({ status }) => status);
   const setStatus = useReceiptFilterStore((state) => state.setStatus);
   return (
-    <ChipRow>
+    <ChipRow isOnHeader>
       {[null, ...RECEIPT_STATUSES].map((status) => (
         <Button
           key={status}

@@ -27,9 +27,12 @@ export function DropboxRows({ settings }: { settings: Settings }): ReactElement 
   return (
     <>
       <DropboxAccountRow status={status} accountName={settings.dropboxAccountName} />
-      <Divider />
-      <SettingRow setting="dropboxFolder" settings={settings} />
-      <Divider />
+      {status !== 'unlinked' && (
+        <>
+          <Divider />
+          <SettingRow setting="dropboxFolder" settings={settings} />
+        </>
+      )}
       <PendingUploadsRow isLinked={status === 'linked'} />
     </>
   );

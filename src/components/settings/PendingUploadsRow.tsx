@@ -1,44 +1,41 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
+import { Divider } from '@/components/ui/Divider';
 import { ListRow } from '@/components/ui/ListRow';
-import { clearUploadDelays, countPendingUploads } from '@/database/dispatchRepository';
-import { useAction } from '@/hooks/useAction';
-import { useServices } from '@/providers/ServicesProvider';
-import { showToast } from '@/stores/toastStore';
+import { useRetryUploads, useUploadSummary } from '@/hooks/sending/useDropbox';
 
-export function PendingUploadsRow({ isLinked }: { isLinked: boolean }): ReactElement {
+export function PendingUploadsRow({ isLinked }: { isLinked: boolean }): ReactElement | null {
   const { t } = useTranslation();
-  const { database } = useServices();
-  const { data: pendingCount = 0 } = useQuery({
-    queryKey: ['pendingUploadCount'],
-    queryFn: () => database.read(countPendingUploads),
-  });
-  const retry = useAction(async ({ networkMonitor, uploadQueue }) => {
-    await database.write(clearUploadDelays);
-    if (await networkMonitor.isConnected()) await uploadQueue.processUploads();
-    else showToast(t('dropbox.offline'));
-  });
+  const { pendingCount = 0, failedCount = 0 } = useUploadSummary() ?? {};
+  const retrying = useRetryUploads();
+  const hasUploads = pendingCount + failedCount > 0;
+  if (!isLinked && !hasUploads) return null;
 
   return (
-    <ListRow
-      leading={<Avatar icon="cloud-upload-outline" />}
-      overline={t('dropbox.pendingUploads')}
-      title={String(pendingCount)}
-      trailing={
-        isLinked &&
-        pendingCount > 0 && (
-          <Button
-            isSmall
-            label={t('dropbox.retryNow')}
-            isBusy={retry.isPending}
-            onPress={retry.runOnce}
-          />
-        )
-      }
-    />
+    <>
+      <Divider />
+      <ListRow
+        leading={
+          <Avatar icon="cloud-upload-outline" tone={failedCount > 0 ? 'danger' : 'success'} />
+        }
+        overline={t('dropbox.pendingUploads')}
+        title={String(pendingCount)}
+        warning={failedCount > 0 ? t('dropbox.failedCount', { failedCount }) : undefined}
+        trailing={
+          isLinked &&
+          hasUploads && (
+            <Button
+              isSmall
+              label={t('dropbox.retryNow')}
+              isBusy={retrying.isPending}
+              onPress={retrying.runOnce}
+            />
+          )
+        }
+      />
+    </>
   );
 }

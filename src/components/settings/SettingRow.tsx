@@ -2,9 +2,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/components/ui/Avatar';
-import { Icon } from '@/components/ui/Icon';
+import { Chevron } from '@/components/ui/Chevron';
 import { ListRow } from '@/components/ui/ListRow';
-import { useFieldOptions } from '@/hooks/ui/useFieldOptions';
+import { useFieldOptions } from '@/components/ui/useFieldOptions';
 import type { Settings } from '@/interfaces/models';
 import type { EditableSetting } from '@/schemas/settingsSchema';
 
@@ -27,7 +27,7 @@ export function SettingRow({ setting, settings }: SettingRowProps): ReactElement
         overline={t(`settings.${setting}.label`)}
         title={value || t('settings.notSet')}
         isTitleMuted={!value}
-        trailing={<Icon name="chevron-forward" color="mutedText" />}
+        trailing={<Chevron />}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (

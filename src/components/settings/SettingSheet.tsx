@@ -1,16 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { AppText } from '@/components/ui/AppText';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { TextField } from '@/components/ui/TextField';
-import { updateSettings } from '@/database/settingsRepository';
-import { useFieldOptions } from '@/hooks/ui/useFieldOptions';
+import { useFieldOptions } from '@/components/ui/useFieldOptions';
+import { useValidatedForm } from '@/hooks/ui/useValidatedForm';
 import { useAction } from '@/hooks/useAction';
 import { type EditableSetting, settingSchemas } from '@/schemas/settingsSchema';
+import { changeSettings } from '@/services/settings';
 
 interface SettingSheetProps {
   setting: EditableSetting;
@@ -21,13 +21,13 @@ interface SettingSheetProps {
 export function SettingSheet({ setting, initialValue, onClose }: SettingSheetProps): ReactElement {
   const { t } = useTranslation();
   const fieldOptions = useFieldOptions()(setting);
-  const form = useForm<{ value: string }>({
+  const form = useValidatedForm<{ value: string }>({
     resolver: zodResolver(z.object({ value: settingSchemas[setting] })),
     defaultValues: { value: initialValue },
   });
-  const { runOnce: submitForm } = useAction(({ database }) =>
+  const { runOnce: submitForm } = useAction((services) =>
     form.handleSubmit(async ({ value }) => {
-      await database.write((sql) => updateSettings(sql, { [setting]: value }));
+      await changeSettings(services, { [setting]: value });
       onClose();
     })(),
   );

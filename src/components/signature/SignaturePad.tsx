@@ -16,6 +16,8 @@ import {
   STROKE_WIDTH,
 } from '@/utils/signature';
 
+const MIN_HEIGHT = 180;
+
 interface SignaturePadProps {
   signerName: string;
   /** `null` while the pad is empty. */
@@ -105,7 +107,8 @@ export function SignaturePad({
 
 const styles = StyleSheet.create({
   pad: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: MIN_HEIGHT,
     borderRadius: radii.card,
     backgroundColor: colors.surface,
     overflow: 'hidden',

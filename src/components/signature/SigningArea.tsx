@@ -1,13 +1,14 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import type { Signing } from '@/hooks/receipts/useSignReceipt';
 import { layout } from '@/styles/layout';
-import { spacing } from '@/styles/theme';
+import { radii, spacing } from '@/styles/theme';
 import { type Drawing, isSignature } from '@/utils/signature';
 
 import { SignaturePad } from './SignaturePad';
@@ -22,14 +23,22 @@ interface SigningAreaProps {
 /** The pad with its Clear and Confirm buttons. */
 export function SigningArea({ signerName, signing, children }: SigningAreaProps): ReactElement {
   const { t } = useTranslation();
-  const { confirmSignature, isSigning, failure } = signing;
+  const { confirmSignature, isSigning, progress, failure } = signing;
   const [drawing, setDrawing] = useState<Drawing | null>(null);
   const strokes = drawing?.strokes ?? [];
 
   return (
     <>
       <View style={[layout.page, styles.page]}>
-        {children}
+        {/* The pad is not in the scroll view, which would take over its strokes. */}
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          persistentScrollbar
+          style={styles.details}
+          contentContainerStyle={layout.stack}
+        >
+          {children}
+        </ScrollView>
         <SignaturePad
           signerName={signerName}
           drawing={drawing}
@@ -38,6 +47,12 @@ export function SigningArea({ signerName, signing, children }: SigningAreaProps)
         />
       </View>
       <BottomBar>
+        {isSigning && progress && progress.pageCount > 1 && (
+          <ProgressBar
+            label={t('signature.creatingPdf')}
+            fraction={progress.pageNumber / progress.pageCount}
+          />
+        )}
         {failure && <Notice tone="danger" message={t(`signature.${failure}`)} />}
         <View style={[layout.buttonRow, styles.buttons]}>
           {!isSigning && (
@@ -63,6 +78,7 @@ export function SigningArea({ signerName, signing, children }: SigningAreaProps)
 
 const styles = StyleSheet.create({
   // The margin keeps the pad clear of Android's edge back gesture, which apps cannot turn off.
-  page: { flex: 1, gap: spacing.md, paddingHorizontal: spacing.xxl, paddingVertical: spacing.lg },
+  page: { flex: 1, gap: spacing.md, paddingHorizontal: spacing.xxl, paddingVertical: spacing.md },
+  details: { flexGrow: 0, borderRadius: radii.card },
   buttons: { paddingHorizontal: spacing.sm },
 });

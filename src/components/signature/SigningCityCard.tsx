@@ -6,15 +6,15 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { fieldStyles } from '@/components/ui/fieldStyles';
 import { TextField } from '@/components/ui/TextField';
-import type { SigningForm } from '@/hooks/receipts/useSignReceipt';
-import { useFieldOptions } from '@/hooks/ui/useFieldOptions';
+import { useFieldOptions } from '@/components/ui/useFieldOptions';
+import type { Signing } from '@/hooks/receipts/useSignReceipt';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { layout } from '@/styles/layout';
 import { sizes } from '@/styles/theme';
 import { getToday } from '@/utils/calendarDate';
 
 /** The values of the PDF's "Ort, Datum" line. */
-export function SigningCityCard({ form }: { form: SigningForm }): ReactElement {
+export function SigningCityCard({ form, saveCity, isSigning }: Signing): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const getFieldOptions = useFieldOptions();
@@ -26,6 +26,8 @@ export function SigningCityCard({ form }: { form: SigningForm }): ReactElement {
           form={form}
           name="signingCity"
           isLabelVisible
+          readOnly={isSigning}
+          onChangeText={saveCity}
           returnKeyType="done"
         />
       </View>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { layout } from '@/styles/layout';
 import { colors, radii, spacing } from '@/styles/theme';
 
 import { AppText } from './AppText';
@@ -10,23 +11,34 @@ import { Touchable, type TouchableProps } from './Touchable';
 interface ActionTileProps extends TouchableProps {
   icon: IconName;
   label: string;
-  isPrimary?: boolean;
+  variant?: 'primary' | 'onDark';
+  isBusy?: boolean;
 }
 
 export function ActionTile({
   icon,
   label,
-  isPrimary,
+  variant,
+  isBusy,
+  style,
   ...touchableProps
 }: ActionTileProps): ReactElement {
+  const color = variant === 'onDark' ? 'headerText' : 'text';
+
   return (
     <Touchable
       aria-label={label}
-      style={[styles.tile, isPrimary && styles.primary]}
+      style={[styles.tile, variant && styles[variant], style]}
       {...touchableProps}
     >
-      <Icon name={icon} size={22} />
-      <AppText variant="tile" isCentered isCompact>
+      <View style={[layout.centered, styles.icon]}>
+        {isBusy ? (
+          <ActivityIndicator color={colors[color]} aria-hidden />
+        ) : (
+          <Icon name={icon} size={22} color={color} />
+        )}
+      </View>
+      <AppText variant="tile" color={color} isCentered isCompact>
         {label}
       </AppText>
     </Touchable>
@@ -35,7 +47,9 @@ export function ActionTile({
 
 const styles = StyleSheet.create({
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.xs,
@@ -43,5 +57,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.input,
     backgroundColor: colors.background,
   },
+  icon: { height: 24 },
   primary: { backgroundColor: colors.accent },
+  onDark: { backgroundColor: colors.headerControl },
 });

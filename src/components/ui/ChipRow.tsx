@@ -1,24 +1,58 @@
-import type { PropsWithChildren, ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/styles/theme';
+import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
+import { layout } from '@/styles/layout';
+import { colors, spacing } from '@/styles/theme';
 
-/** Scrolls horizontally up to the edges of a parent with the standard padding. */
-export function ChipRow({ children }: PropsWithChildren): ReactElement {
+import { Icon } from './Icon';
+
+interface ChipRowProps {
+  isOnHeader?: boolean;
+  children: ReactNode;
+}
+
+/** Scrolls up to the edges of a parent with the standard padding. An arrow shows that more follows. */
+export function ChipRow({ isOnHeader, children }: ChipRowProps): ReactElement {
+  const [viewportSize, measureViewport] = useLayoutSize();
+  const [contentWidth, setContentWidth] = useState(0);
+  const [scrollOffset, setScrollOffset] = useState(0);
+  const hasMore =
+    viewportSize.width > 0 && scrollOffset + viewportSize.width < contentWidth - spacing.lg;
+
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scrollView}
-      contentContainerStyle={styles.content}
-    >
-      {children}
-    </ScrollView>
+    <View style={styles.viewport} onLayout={measureViewport}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        onContentSizeChange={setContentWidth}
+        onScroll={({ nativeEvent }) => setScrollOffset(nativeEvent.contentOffset.x)}
+        scrollEventThrottle={50}
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
+      {hasMore && (
+        <View style={[layout.centered, styles.arrow, isOnHeader && styles.headerArrow]}>
+          <Icon name="chevron-forward" size={18} color={isOnHeader ? 'headerText' : 'mutedText'} />
+        </View>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, marginHorizontal: -spacing.lg },
+  viewport: { marginHorizontal: -spacing.lg },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  arrow: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    width: spacing.xxl,
+    backgroundColor: colors.surface,
+    pointerEvents: 'none',
+  },
+  headerArrow: { backgroundColor: colors.header },
 });

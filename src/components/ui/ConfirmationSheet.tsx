@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Tone } from '@/styles/theme';
@@ -17,9 +17,11 @@ interface ConfirmationSheetProps {
   message: string;
   confirmAction: Action;
   /** Defaults to a Cancel button that calls `onClose`. */
-  declineAction?: Action;
+  declineAction?: Action | null;
   isBusy?: boolean;
   onClose: () => void;
+  /** Shown below the message. */
+  children?: ReactNode;
 }
 
 export function ConfirmationSheet({
@@ -31,23 +33,32 @@ export function ConfirmationSheet({
   declineAction,
   isBusy,
   onClose,
+  children,
 }: ConfirmationSheetProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Sheet title={title} isHeaderHidden onClose={onClose}>
-      <EmptyState illustration={icon} tone={tone} title={title} message={message} />
+      <EmptyState
+        illustration={icon}
+        tone={tone}
+        title={title}
+        message={message}
+        details={children}
+      />
       <SheetFooter>
         <Button
           variant={tone === 'danger' ? 'danger' : 'primary'}
           isBusy={isBusy}
           {...confirmAction}
         />
-        <Button
-          variant="secondary"
-          label={t('common.cancel')}
-          onPress={onClose}
-          {...declineAction}
-        />
+        {declineAction !== null && (
+          <Button
+            variant="secondary"
+            label={t('common.cancel')}
+            onPress={onClose}
+            {...declineAction}
+          />
+        )}
       </SheetFooter>
     </Sheet>
   );

@@ -13,18 +13,20 @@ import { IconButton } from './IconButton';
 interface DarkScreenProps {
   title: string;
   action?: ReactNode;
+  /** Defaults to leaving the screen. */
+  onClose?: () => void;
   children: ReactNode;
 }
 
 /** The frame of the camera and of the full-screen viewers. */
-export function DarkScreen({ title, action, children }: DarkScreenProps): ReactElement {
+export function DarkScreen({ title, action, onClose, children }: DarkScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
       <View style={styles.header}>
-        <IconButton icon="close" label={t('common.close')} onPress={navigation.goBack} />
+        <IconButton icon="close" label={t('common.close')} onPress={onClose ?? navigation.goBack} />
         <AppText
           role="heading"
           variant="section"

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useBreakpoints } from '@/hooks/ui/useBreakpoints';
 import { spacing, type Tone } from '@/styles/theme';
 
 import { AppText } from './AppText';
@@ -13,6 +14,8 @@ interface EmptyStateProps {
   title: string;
   message: string;
   isOnDark?: boolean;
+  /** Shown below the message, at full width. */
+  details?: ReactNode;
   /** The buttons that lead on. */
   children?: ReactNode;
 }
@@ -23,13 +26,15 @@ export function EmptyState({
   title,
   message,
   isOnDark,
+  details,
   children,
 }: EmptyStateProps): ReactElement {
+  const { isShort } = useBreakpoints();
   return (
     <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
       <View style={styles.illustration}>
         {typeof illustration === 'string' ? (
-          <Avatar icon={illustration} tone={tone} size={72} />
+          <Avatar icon={illustration} tone={tone} size={isShort ? 48 : 72} />
         ) : (
           illustration
         )}
@@ -40,6 +45,7 @@ export function EmptyState({
       <AppText color={isOnDark ? 'headerMutedText' : 'mutedText'} isCentered style={styles.message}>
         {message}
       </AppText>
+      {details && <View style={styles.details}>{details}</View>}
       {children && <View style={styles.actions}>{children}</View>}
     </ScrollView>
   );
@@ -51,9 +57,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    padding: spacing.xxl,
+    padding: spacing.lg,
+    paddingTop: spacing.xxl,
   },
   illustration: { marginBottom: spacing.sm },
   message: { maxWidth: 320 },
+  details: { alignSelf: 'stretch', gap: spacing.sm, marginTop: spacing.sm },
   actions: { gap: spacing.md, maxWidth: '100%', marginTop: spacing.md },
 });

@@ -20,6 +20,7 @@ export interface ListRowProps extends AccessibilityProps {
   title: string;
   isTitleMuted?: boolean;
   subtitle?: string;
+  warning?: string;
   trailing?: ReactNode;
   style?: StyleProp<ViewStyle>;
   onPress?: () => void;
@@ -40,6 +41,7 @@ export function ListRow({
   title,
   isTitleMuted,
   subtitle,
+  warning,
   trailing,
   style,
   onPress,
@@ -58,6 +60,11 @@ export function ListRow({
           {title}
         </AppText>
         <Caption text={subtitle} />
+        {warning !== undefined && (
+          <AppText variant="captionStrong" color="danger">
+            {warning}
+          </AppText>
+        )}
       </View>
       {trailing}
     </>

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useMemo, useRef } from 'react';
+import { type ComponentType, type ReactElement, useEffect, useMemo, useRef } from 'react';
 import type { ViewStyle } from 'react-native';
 
 import type { PagedQuery } from '@/hooks/ui/pagedQuery';
@@ -15,6 +15,7 @@ interface PagedListProps<Item> {
   /** The list scrolls to the top when this value changes. */
   filterKey: string;
   emptyState: ReactElement | null;
+  Header?: ComponentType;
   contentStyle?: ViewStyle;
   /** With a stable identity, a keystroke renders the rows only once its results arrive. */
   renderItem: (item: Item, previousItem?: Item, nextItem?: Item) => ReactElement;
@@ -25,6 +26,7 @@ export function PagedList<Item extends { id: string }>({
   query,
   filterKey,
   emptyState,
+  Header,
   contentStyle,
   renderItem,
 }: PagedListProps<Item>): ReactElement | null {
@@ -40,6 +42,7 @@ export function PagedList<Item extends { id: string }>({
       <FlashList
         ref={listRef}
         data={items}
+        ListHeaderComponent={Header}
         drawDistance={DRAW_DISTANCE}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => renderItem(item, items?.[index - 1], items?.[index + 1])}
@@ -52,7 +55,7 @@ export function PagedList<Item extends { id: string }>({
         contentContainerStyle={contentStyle}
       />
     ),
-    [contentStyle, fetchNextPage, isEnabled, items, renderItem],
+    [Header, contentStyle, fetchNextPage, isEnabled, items, renderItem],
   );
 
   if (isError && !query.isFetching) return <LoadError onRetry={query.refetch} />;

@@ -1,13 +1,14 @@
 import { Portal } from '@gorhom/portal';
-import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useId } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBackButton } from '@/hooks/ui/useBackButton';
 import { useBreakpoints } from '@/hooks/ui/useBreakpoints';
-import { useServices } from '@/providers/ServicesProvider';
+import { useGuardedPress } from '@/hooks/ui/useGuardedPress';
 import { useSheetStore } from '@/stores/sheetStore';
 import { layout } from '@/styles/layout';
 import { ANIMATION_DURATION_MS, colors, radii, sizes, spacing } from '@/styles/theme';
@@ -31,14 +32,13 @@ interface SheetProps {
  */
 export function Sheet({ title, isHeaderHidden, onClose, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
-  const { system } = useServices();
   const { isWide } = useBreakpoints();
   const insets = useSafeAreaInsets();
   const id = useId();
   const { openIds, addSheet, removeSheet } = useSheetStore();
-  const closeSheet = useEffectEvent(onClose);
+  const pressBackdrop = useGuardedPress(onClose);
 
-  useEffect(() => system.interceptBackButton(() => closeSheet()), [system]);
+  useBackButton(onClose);
   useEffect(() => {
     Keyboard.dismiss();
     addSheet(id);
@@ -66,7 +66,13 @@ export function Sheet({ title, isHeaderHidden, onClose, children }: SheetProps):
             { paddingTop: insets.top + spacing.sm },
           ]}
         >
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <Pressable
+            testID="backdrop"
+            aria-hidden
+            tabIndex={-1}
+            onPress={pressBackdrop}
+            style={StyleSheet.absoluteFill}
+          />
           <Animated.View
             role="dialog"
             aria-modal

@@ -37,9 +37,11 @@ export function StackHeader({ title, subtitle, badge, actions }: StackHeaderProp
             {title}
           </AppText>
           <View style={styles.subtitleRow}>
-            <AppText variant="caption" color="headerMutedText" isCompact>
-              {subtitle}
-            </AppText>
+            {subtitle !== undefined && (
+              <AppText variant="caption" color="headerMutedText" isCompact>
+                {subtitle}
+              </AppText>
+            )}
             {badge}
           </View>
         </View>

@@ -21,6 +21,7 @@ export interface TextFieldOptions extends TextInputProps {
   isLabelVisible?: boolean;
   icon?: IconName;
   prefix?: ReactNode;
+  suffix?: ReactNode;
   /** For a parent that renders the `FieldError` itself. */
   isErrorTextHidden?: boolean;
   onFocusChange?: (isFocused: boolean) => void;
@@ -38,6 +39,7 @@ export function TextField<Values extends FieldValues>({
   isLabelVisible,
   icon,
   prefix,
+  suffix,
   isErrorTextHidden,
   onFocusChange,
   onChangeText,
@@ -77,7 +79,11 @@ export function TextField<Values extends FieldValues>({
           invalid && fieldStyles.invalidBox,
         ]}
       >
-        {icon && <Icon name={icon} color="mutedText" />}
+        {icon && (
+          <View style={fieldStyles.icon}>
+            <Icon name={icon} color="mutedText" />
+          </View>
+        )}
         {prefix}
         <TextInput
           ref={ref}
@@ -93,6 +99,7 @@ export function TextField<Values extends FieldValues>({
           style={[fieldStyles.input, style]}
           {...inputProps}
         />
+        {suffix}
       </View>
       {!isErrorTextHidden && <FieldError error={error} />}
     </View>

@@ -8,9 +8,13 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { useGuardedPress } from '@/hooks/ui/useGuardedPress';
+
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   ref?: Ref<View>;
   style?: StyleProp<ViewStyle>;
+  /** Two quick taps are two actions. */
+  isRepeatable?: boolean;
   onPress: () => void;
 }
 
@@ -18,14 +22,16 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
 export function Touchable({
   style,
   disabled,
+  isRepeatable,
   onPress,
   ...pressableProps
 }: TouchableProps): ReactElement {
+  const handlePress = useGuardedPress(onPress, isRepeatable);
   return (
     <Pressable
       role="button"
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={handlePress}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...pressableProps}
     />

@@ -15,6 +15,14 @@ export const fieldStyles = StyleSheet.create({
     borderRadius: radii.input,
     backgroundColor: colors.surface,
   },
+  // Stays beside the first line of a multiline field.
+  icon: { alignSelf: 'flex-start', justifyContent: 'center', height: sizes.input - 2 },
+  dashedBox: {
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.controlBorder,
+    borderRadius: radii.input,
+  },
   focusedBox: { borderColor: colors.accentStrong },
   invalidBox: { borderColor: colors.danger, backgroundColor: colors.dangerTint },
   // No lineHeight: it shifts the text of a TextInput on iOS.

@@ -3,52 +3,54 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
-import { useAction } from '@/hooks/useAction';
+import { type ActionResult, useAction } from '@/hooks/useAction';
 import { describeMissingFields } from '@/i18n/describeMissingFields';
-import { CHECKED_FIELDS, type CheckedField } from '@/schemas/receiptSchema';
-import { findBillPhoto } from '@/services/bill/photos';
-import { saveReusableValues } from '@/services/favourites/favourites';
+import { type CheckedField, listFailingFields } from '@/schemas/receiptSchema';
+import { listCheckedPages, waitForPages } from '@/services/bill/pages';
 import { clearToasts } from '@/stores/toastStore';
-import type { Autosaver } from '@/utils/autosaver';
 
-import type { ReceiptForm } from './useReceiptForm';
+import { useEditorParams } from './useEditorParams';
+import { useReceiptFormContext } from './useReceiptForm';
 
-/** Returns the handler of "Check & sign". */
-export function useCheckAndSign(
-  form: ReceiptForm,
-  autosaver: Autosaver,
-  scrollToField: (field: CheckedField) => void,
-): () => void {
+export interface CheckOptions {
+  saveNow: () => Promise<boolean>;
+  scrollToField: (field: CheckedField) => void;
+}
+
+/** The action of "Check & sign". It stays pending while it waits for the bill's pages. */
+export function useCheckAndSign({ saveNow, scrollToField }: CheckOptions): ActionResult {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const receiptId = form.getValues('id');
+  const form = useReceiptFormContext();
+  const { receiptId } = useEditorParams();
 
-  function showFirstError(errors: object): void {
-    const failingFields = CHECKED_FIELDS.filter((field) => field in errors);
-    const [firstField] = failingFields;
-    if (!firstField) return;
+  function showFirstError(failingFields: CheckedField[]): void {
+    const [firstField = 'bill'] = failingFields;
     scrollToField(firstField);
-    form.setFocus(firstField);
+    if (firstField !== 'bill') form.setFocus(firstField);
     AccessibilityInfo.announceForAccessibility(describeMissingFields(t, failingFields));
   }
 
-  async function openSignature(): Promise<void> {
-    // A pending Undo must not change the receipt after its summary is shown.
-    clearToasts();
-    // Also without changes, because a receipt that was reverted to a draft becomes complete here.
-    autosaver.scheduleSave();
-    if (await autosaver.flushChanges()) navigation.navigate('Signature', { receiptId });
-  }
-
-  const { runOnce } = useAction(
+  return useAction(
     async (services) => {
       // A closing keyboard scrolls on every frame, which would override the scroll to an error.
       await KeyboardController.dismiss();
-      await saveReusableValues(services, form.getValues(), form.getValues('favouriteToggles'));
-      form.setValue('billPhotoUri', (await findBillPhoto(services, receiptId)).uri);
-      await form.handleSubmit(openSignature, showFirstError)();
+      await waitForPages(services);
+      const pages = await listCheckedPages(services, receiptId);
+      if (!navigation.isFocused()) return;
+
+      // Shows the messages of all fields.
+      await form.handleSubmit(() => undefined)();
+      const failingFields = listFailingFields(
+        form.getValues(),
+        pages.map(({ state }) => state),
+      );
+      if (failingFields.length > 0) return showFirstError(failingFields);
+
+      // A pending Undo must not change the receipt after its summary is shown.
+      clearToasts();
+      if (await saveNow()) navigation.navigate('Signature', { receiptId });
     },
     { receiptId },
   );
-  return runOnce;
 }

@@ -5,15 +5,15 @@ import { useServices } from '@/providers/ServicesProvider';
 import { showToast } from '@/stores/toastStore';
 import { type ParticipantError, validateNewGuest } from '@/utils/participants';
 
-import { setFieldValue, useReceiptFormContext } from './useReceiptForm';
+import { useReceiptFormContext } from './useReceiptForm';
 
 export type NewGuest = Omit<Guest, 'id'>;
 
 interface GuestActions {
   /** Adds `guest`, or replaces the guest with its id. Returns the reason if that is refused. */
   saveGuest: (guest: NewGuest & Partial<Guest>, isFavourite: boolean) => ParticipantError | null;
-  /** Tells the user about a refusal. Returns whether `guest` was added. */
-  addGuest: (guest: NewGuest) => boolean;
+  /** Tells the user about a refusal. */
+  addGuest: (guest: NewGuest) => void;
   removeGuest: (guest: Guest) => void;
 }
 
@@ -36,15 +36,13 @@ export function useGuestActions(): GuestActions {
   function insertGuest(guest: Guest, index = getGuestIndex(guest.id)): ParticipantError | null {
     const guests = listOtherGuests(guest.id);
     const error = validateNewGuest({ ...form.getValues(), guests }, guest);
-    if (!error)
-      setFieldValue(form, 'guests', [...guests.slice(0, index), guest, ...guests.slice(index)]);
+    if (!error) form.setValue('guests', [...guests.slice(0, index), guest, ...guests.slice(index)]);
     return error;
   }
 
-  function insertOrNotify(guest: Guest, index?: number): boolean {
+  function insertOrNotify(guest: Guest, index?: number): void {
     const error = insertGuest(guest, index);
     if (error) showToast(t(`validation.${error}`));
-    return !error;
   }
 
   return {
@@ -60,7 +58,7 @@ export function useGuestActions(): GuestActions {
 
     removeGuest(guest) {
       const index = getGuestIndex(guest.id);
-      setFieldValue(form, 'guests', listOtherGuests(guest.id));
+      form.setValue('guests', listOtherGuests(guest.id));
       showToast(t('guests.removed', { name: guest.name }), {
         label: t('common.undo'),
         onPress: () => insertOrNotify(guest, index),

@@ -1,19 +1,22 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { type InfiniteData, keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import {
-  deleteFavourite,
   FAVOURITE_PAGE_SIZE,
   findDuplicateFavourite,
-  incrementUseCount,
   listFavourites,
-  saveFavourite,
 } from '@/database/favouriteRepository';
-import { flattenPages, type PagedQuery } from '@/hooks/ui/pagedQuery';
+import type { PagedQuery } from '@/hooks/ui/pagedQuery';
 import { useAction } from '@/hooks/useAction';
+import { useServiceQuery } from '@/hooks/useServiceQuery';
 import type { Favourite, FavouriteInput, FavouriteKind } from '@/interfaces/models';
 import { useServices } from '@/providers/ServicesProvider';
+import { removeFavourite, storeFavourite } from '@/services/favourites/favourites';
 import { showToast } from '@/stores/toastStore';
+
+function flattenPages({ pages }: InfiniteData<Favourite[]>): Favourite[] {
+  return pages.flat();
+}
 
 export function useFavouriteList(
   kind: FavouriteKind,
@@ -33,31 +36,21 @@ export function useFavouriteList(
 }
 
 export function useIsFavourite(input: FavouriteInput): boolean {
-  const { database } = useServices();
-  const { data } = useQuery({
-    queryKey: ['duplicateFavourite', input],
-    queryFn: () => database.read((sql) => findDuplicateFavourite(sql, input)),
-    placeholderData: keepPreviousData,
-  });
-  return Boolean(data);
-}
-
-/** Returns a function that counts one use of the favourite with the given id. */
-export function useCountFavouriteUse(): (favouriteId: string) => void {
-  const { mutate } = useAction(({ database }, favouriteId: string) =>
-    database.write((sql) => incrementUseCount(sql, favouriteId)),
+  const { data } = useServiceQuery(
+    ['duplicateFavourite', input],
+    ({ database }) => database.read((sql) => findDuplicateFavourite(sql, input)),
+    { placeholderData: keepPreviousData },
   );
-  return mutate;
+  return Boolean(data);
 }
 
 /** Returns a function that deletes a favourite and offers Undo. */
 export function useDeleteFavourite(): (favourite: Favourite) => void {
   const { t } = useTranslation();
-  const { mutate: restoreFavourite } = useAction(({ database }, favourite: Favourite) =>
-    database.write((sql) => saveFavourite(sql, favourite)),
-  );
-  const { mutate } = useAction(async ({ database }, favourite: Favourite) => {
-    await database.write((sql) => deleteFavourite(sql, favourite.id));
+  const { mutate: restoreFavourite } = useAction(storeFavourite);
+
+  const { mutate } = useAction(async (services, favourite: Favourite) => {
+    await removeFavourite(services, favourite.id);
     showToast(t('favourites.deleted', { label: favourite.label }), {
       label: t('common.undo'),
       onPress: () => restoreFavourite(favourite),

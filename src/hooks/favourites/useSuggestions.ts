@@ -1,37 +1,39 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData } from '@tanstack/react-query';
 
-import type { Suggestion } from '@/interfaces/models';
-import { useServices } from '@/providers/ServicesProvider';
-import { findSuggestions, type SuggestionRequest } from '@/services/favourites/suggestions';
-
-import { useCountFavouriteUse } from './useFavourites';
+import type { PlaceVisit } from '@/database/usedValueRepository';
+import { useServiceQuery } from '@/hooks/useServiceQuery';
+import type { Receipt, Suggestion } from '@/interfaces/models';
+import {
+  findPreviousVisit,
+  findSuggestions,
+  type SuggestionRequest,
+} from '@/services/favourites/suggestions';
 
 export interface SuggestionProps {
   request: SuggestionRequest;
   onSelect: (suggestion: Suggestion) => void;
 }
 
-interface Suggestions {
-  suggestions: Suggestion[];
-  /** Calls `onSelect` and counts the use of a favourite. */
-  selectSuggestion: (suggestion: Suggestion) => void;
+export function useSuggestions(request: SuggestionRequest): Suggestion[] {
+  const { data = [] } = useServiceQuery(
+    ['suggestions', request],
+    (services) => findSuggestions(services, request),
+    {
+      placeholderData: keepPreviousData,
+      // An autosave does not change them, because the receipt's own values are excluded.
+      staleTime: 'static',
+    },
+  );
+  return data;
 }
 
-export function useSuggestions({ request, onSelect }: SuggestionProps): Suggestions {
-  const services = useServices();
-  const countFavouriteUse = useCountFavouriteUse();
-  const { data: suggestions = [] } = useQuery({
-    queryKey: ['suggestions', request],
-    queryFn: () => findSuggestions(services, request),
-    placeholderData: keepPreviousData,
-    // An autosave does not change them, because the receipt's own entries are excluded.
-    staleTime: 'static',
-  });
-
-  function selectSuggestion(suggestion: Suggestion): void {
-    onSelect(suggestion);
-    if (suggestion.favouriteId) countFavouriteUse(suggestion.favouriteId);
-  }
-
-  return { suggestions, selectSuggestion };
+export function usePreviousVisit(visit: PlaceVisit): Receipt | null {
+  const { data = null } = useServiceQuery(
+    ['previousVisit', visit],
+    (services) => findPreviousVisit(services, visit),
+    {
+      enabled: visit.placeName !== '' && visit.placeAddress !== '',
+    },
+  );
+  return data;
 }

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
 import type { Translation } from '@/i18n/en';
-import type { Dispatch } from '@/interfaces/models';
+import type { Dispatch } from '@/interfaces/dispatch';
 import { useServices } from '@/providers/ServicesProvider';
 
 import { useDropboxStatus } from './useDropbox';

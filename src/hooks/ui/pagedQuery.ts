@@ -1,7 +1,3 @@
-import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
-
-export function flattenPages<Item>({ pages }: InfiniteData<Item[]>): Item[] {
-  return pages.flat();
-}

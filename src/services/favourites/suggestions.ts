@@ -1,9 +1,13 @@
 import uniqBy from 'lodash/uniqBy';
 
 import { searchFavourites } from '@/database/favouriteRepository';
-import { findPreviousVisitId, type PlaceVisit, searchHistory } from '@/database/historyRepository';
 import { findReceipt } from '@/database/receiptRepository';
 import type { MatchMode } from '@/database/statements';
+import {
+  findPreviousVisitId,
+  type PlaceVisit,
+  searchUsedValues,
+} from '@/database/usedValueRepository';
 import {
   GUEST_SOURCES,
   type Receipt,
@@ -18,9 +22,9 @@ const MAX_SUGGESTION_COUNT = 5;
 export interface SuggestionRequest {
   kind: SuggestionKind;
   query: string;
-  /** The receipt being edited, whose own history entries are skipped. */
+  /** The receipt being edited, whose own values are skipped. */
   receiptId: string;
-  /** Identity keys of entries that are already on the receipt. */
+  /** Identity keys of values that are already on the receipt. */
   excludedKeys?: string[];
 }
 
@@ -28,12 +32,12 @@ export function buildSuggestionKey({ label, detail }: Suggestion): string {
   return buildIdentityKey(label, detail);
 }
 
-/** Ranks word-prefix matches before substring matches, and favourites before history in each. */
+/** Ranks word-prefix matches before substring matches, and favourites before used values in each. */
 export async function findSuggestions(
   { database }: ServiceContext,
   { kind, query, receiptId, excludedKeys = [] }: SuggestionRequest,
 ): Promise<Suggestion[]> {
-  // The history returns one person once per source, and excluded entries use up rows too.
+  // A person has one used value per source, and excluded values use up rows too.
   const limit = (MAX_SUGGESTION_COUNT + excludedKeys.length) * GUEST_SOURCES.length;
 
   // An empty query matches everything in either mode.
@@ -43,7 +47,7 @@ export async function findSuggestions(
     Promise.all(
       modes.flatMap((mode) => [
         searchFavourites(sql, { kind, query, limit, mode }),
-        searchHistory(sql, { kind, query, limit, mode }, receiptId),
+        searchUsedValues(sql, { kind, query, limit, mode }, receiptId),
       ]),
     ),
   );

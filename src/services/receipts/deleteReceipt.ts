@@ -1,17 +1,16 @@
 import { deleteReceiptRows } from '@/database/receiptRepository';
-import { addUnreferencedPath } from '@/database/unreferencedPathRepository';
-import { deleteUnreferencedFiles, getReceiptDirectory } from '@/services/files/receiptFiles';
-import type { ServiceContext } from '@/services/serviceContext';
+import { addUnreferencedPaths } from '@/database/unreferencedPathRepository';
+import { deleteUnreferencedFiles } from '@/services/files/storedFiles';
+import { withReceiptLock } from '@/services/serviceContext';
+import { getReceiptDirectory } from '@/utils/receiptPaths';
 
-/** Deletes the receipt with its dispatches, its files and any cached copy of its photo. */
-export function deleteReceipt(context: ServiceContext, receiptId: string): Promise<void> {
-  const { database, fileStore, crashReporter, receiptMutex } = context;
-  return receiptMutex.runExclusive(async () => {
-    await database.write(async (sql) => {
-      await deleteReceiptRows(sql, receiptId);
-      await addUnreferencedPath(sql, getReceiptDirectory(receiptId));
-    });
-    await deleteUnreferencedFiles(context);
-    await fileStore.deleteTemporaryFiles().catch(crashReporter.reportError);
+/** Deletes the receipt with its revisions, dispatches and files, and any cached copy of them. */
+export const deleteReceipt = withReceiptLock(async (context, receiptId: string): Promise<void> => {
+  const { database, fileStore, crashReporter } = context;
+  await database.write(async (sql) => {
+    await deleteReceiptRows(sql, receiptId);
+    await addUnreferencedPaths(sql, [getReceiptDirectory(receiptId)]);
   });
-}
+  await deleteUnreferencedFiles(context);
+  await fileStore.deleteTemporaryFiles().catch(crashReporter.reportError);
+});

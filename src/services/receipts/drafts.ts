@@ -1,5 +1,6 @@
 import isEqual from 'lodash/isEqual';
 
+import { deleteRemovedPages, listBillPages } from '@/database/billPageRepository';
 import {
   deleteReceiptRows,
   findReceipt,
@@ -8,24 +9,33 @@ import {
 } from '@/database/receiptRepository';
 import { getSettings } from '@/database/settingsRepository';
 import type { Receipt, ReceiptEntry, Settings } from '@/interfaces/models';
-import { listFailingFields } from '@/schemas/receiptSchema';
-import type { ServiceContext } from '@/services/serviceContext';
-import { toCalendarDate } from '@/utils/calendarDate';
+import type { SqlConnection } from '@/interfaces/storage';
+import { saveReusableValues } from '@/services/favourites/reusableValues';
+import { deleteUnreferencedFiles } from '@/services/files/storedFiles';
+import { withReceiptLock } from '@/services/serviceContext';
+import { cleanAddress } from '@/utils/address';
+import {
+  getRecordedDate,
+  parseCalendarDate,
+  toCalendarDate,
+  toLocalTimestamp,
+} from '@/utils/calendarDate';
 import { parseAmount, parseOptionalAmount } from '@/utils/money';
 import { isEditable } from '@/utils/receiptStatus';
 import { cleanText } from '@/utils/text';
 
-type ReceiptChanges = Partial<ReceiptEntry & Pick<Receipt, 'billPhotoUri'>>;
+import { updateDraft } from './updateReceipt';
 
 export function buildDraft(
   id: string,
-  createdAt: string,
+  createdAt: Date,
   { hostName, hostCompany }: Pick<Settings, 'hostName' | 'hostCompany'>,
 ): Receipt {
   return {
     id,
     status: 'draft',
-    mealDate: toCalendarDate(new Date(createdAt)),
+    mealDate: toCalendarDate(createdAt),
+    dateEnteredOn: toCalendarDate(createdAt),
     placeName: '',
     placeAddress: '',
     occasion: '',
@@ -34,88 +44,95 @@ export function buildDraft(
     guests: [],
     totalText: '',
     tipText: '',
+    paidText: '',
+    foreignAmountText: '',
+    foreignCurrency: '',
     totalCents: null,
     tipCents: 0,
     currency: 'EUR',
-    billPhotoUri: null,
-    pdfUri: null,
-    signatureSvg: null,
-    signedAt: null,
-    signingCity: '',
+    favouriteToggles: { place: false, occasion: false, guestIds: [] },
+    countedFavouriteIds: [],
+    signingCity: null,
+    currentRevisionId: null,
     revisionNumber: 0,
-    previousSignedAt: null,
-    createdAt,
-    updatedAt: createdAt,
+    isReopened: false,
+    createdAt: createdAt.toISOString(),
+    createdAtLocal: toLocalTimestamp(createdAt),
+    updatedAt: createdAt.toISOString(),
   };
 }
 
-/** Returns `receipt` with `changes`, and with the amounts and the status that follow from them. */
-export function applyChanges(receipt: Receipt, changes: ReceiptChanges): Receipt {
-  if (!isEditable(receipt.status)) {
-    throw new Error(
-      `applyChanges: expected status "draft" or "complete", got "${receipt.status}" (receiptId=${receipt.id})`,
-    );
-  }
-  const changedReceipt = { ...receipt, ...changes };
-  return {
-    ...changedReceipt,
-    status: listFailingFields(changedReceipt).length === 0 ? 'complete' : 'draft',
-    totalCents: parseAmount(changedReceipt.totalText).cents,
-    tipCents: parseOptionalAmount(changedReceipt.tipText).cents,
-    updatedAt: new Date().toISOString(),
-  };
-}
-
-/** Returns only the `ReceiptEntry` fields of `entry`, with names and the occasion cleaned. */
+/** Returns only the `ReceiptEntry` fields of `entry`, with its texts cleaned. */
 export function extractEntry(entry: ReceiptEntry): ReceiptEntry {
   return {
     mealDate: entry.mealDate,
+    dateEnteredOn: entry.dateEnteredOn,
     placeName: cleanText(entry.placeName),
-    placeAddress: cleanText(entry.placeAddress),
+    placeAddress: cleanAddress(entry.placeAddress),
     occasion: cleanText(entry.occasion),
     hostName: cleanText(entry.hostName),
     hostCompany: cleanText(entry.hostCompany),
     guests: entry.guests,
     totalText: entry.totalText,
     tipText: entry.tipText,
+    paidText: entry.paidText,
+    foreignAmountText: entry.foreignAmountText,
+    foreignCurrency: cleanText(entry.foreignCurrency).toUpperCase(),
+    favouriteToggles: { ...entry.favouriteToggles },
   };
 }
 
 /** Resolves to the id of the new draft. */
-export function createDraft({ database, system }: ServiceContext): Promise<string> {
-  return database.write(async (sql) => {
-    const draft = buildDraft(system.createUuid(), new Date().toISOString(), await getSettings(sql));
+export const createDraft = withReceiptLock(({ database, system }): Promise<string> =>
+  database.write(async (sql) => {
+    const draft = buildDraft(system.createUuid(), new Date(), await getSettings(sql));
     await saveReceipt(sql, draft);
     return draft.id;
+  }),
+);
+
+function applyEntry(sql: SqlConnection, receiptId: string, entry: ReceiptEntry): Promise<void> {
+  return updateDraft(sql, receiptId, {
+    ...extractEntry(entry),
+    totalCents: parseAmount(entry.totalText).cents,
+    tipCents: parseOptionalAmount(entry.tipText).cents,
   });
 }
 
-export function saveEntry(
-  { database, receiptMutex }: ServiceContext,
-  receiptId: string,
-  entry: ReceiptEntry,
-): Promise<void> {
-  const changes = extractEntry(entry);
-  return receiptMutex.runExclusive(() =>
+/** Does nothing if the receipt was deleted while the save was scheduled. */
+export const saveEntry = withReceiptLock(
+  ({ database }, receiptId: string, entry: ReceiptEntry): Promise<void> =>
     database.write(async (sql) => {
-      await saveReceipt(sql, applyChanges(await getReceipt(sql, receiptId), changes));
+      if (await findReceipt(sql, receiptId)) await applyEntry(sql, receiptId, entry);
     }),
-  );
-}
+);
 
 /** Deletes the receipt if it holds nothing that a new draft would not have. */
-export function discardUntouchedDraft(
-  { database, receiptMutex }: ServiceContext,
-  receiptId: string,
-): Promise<void> {
-  return receiptMutex.runExclusive(() =>
-    database.write(async (sql) => {
-      const receipt = await findReceipt(sql, receiptId);
-      if (!receipt) return;
-      const newDraft = buildDraft(receiptId, receipt.createdAt, await getSettings(sql));
-      if (isEqual(receipt, { ...newDraft, updatedAt: receipt.updatedAt })) {
-        await deleteReceiptRows(sql, receiptId);
-      }
-    }),
-  );
+export async function discardUntouchedDraft(sql: SqlConnection, receiptId: string): Promise<void> {
+  const receipt = await getReceipt(sql, receiptId);
+  const createdOn = getRecordedDate(receipt.createdAtLocal);
+  const newDraft = buildDraft(receiptId, parseCalendarDate(createdOn), await getSettings(sql));
+  const isUntouched =
+    receipt.revisionNumber === 0 &&
+    isEqual(extractEntry(receipt), extractEntry(newDraft)) &&
+    (await listBillPages(sql, receiptId)).length === 0;
+  if (isUntouched) await deleteReceiptRows(sql, receiptId);
 }
+
+/** Runs when the user leaves the editor. `entry` is `null` if the last changes were discarded. */
+export const finishEditing = withReceiptLock(
+  async (context, receiptId: string, entry: ReceiptEntry | null): Promise<void> => {
+    await context.database.write(async (sql) => {
+      const receipt = await findReceipt(sql, receiptId);
+      if (!receipt || !isEditable(receipt.status)) return;
+
+      if (entry && !isEqual(extractEntry(entry), extractEntry(receipt)))
+        await applyEntry(sql, receiptId, entry);
+      await saveReusableValues(sql, context.system, receiptId);
+      await deleteRemovedPages(sql);
+      // A picked file that is still being checked has no row yet.
+      if (!context.billMutex.isLocked()) await discardUntouchedDraft(sql, receiptId);
+    });
+    await deleteUnreferencedFiles(context);
+  },
+);

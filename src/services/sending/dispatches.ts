@@ -1,84 +1,87 @@
-import { findDispatch, saveDispatch } from '@/database/dispatchRepository';
-import { findReceipt, getReceipt, markReceiptSent } from '@/database/receiptRepository';
-import type { Dispatch, DispatchChannel } from '@/interfaces/models';
+import pick from 'lodash/pick';
+
+import { findDispatch, insertDispatches, saveDispatch } from '@/database/dispatchRepository';
+import { getSettings } from '@/database/settingsRepository';
+import type { Dispatch, DispatchChannel } from '@/interfaces/dispatch';
+import type { Revision } from '@/interfaces/revision';
+import { updateReceipt } from '@/services/receipts/updateReceipt';
 import type { ServiceContext } from '@/services/serviceContext';
 
-export interface DispatchRequest<Channel extends DispatchChannel = DispatchChannel> {
-  receiptId: string;
-  channel: Channel;
-  /** Set by "Retry", which updates that dispatch instead of adding one. */
-  retriedDispatchId?: string;
-}
-
 export type DispatchResult = Pick<Dispatch, 'status'> &
-  Partial<Pick<Dispatch, 'remotePath' | 'error' | 'attemptCount' | 'nextAttemptAt'>>;
+  Partial<
+    Pick<
+      Dispatch,
+      'at' | 'remotePath' | 'error' | 'attemptCount' | 'nextAttemptAt' | 'retryDelayMs'
+    >
+  >;
 
-/** Stores a pending dispatch for the receipt's current PDF. */
-export function startDispatch(
+/** Stores a pending dispatch for each revision, in one transaction. */
+export function startDispatches(
   { database, system }: ServiceContext,
-  { receiptId, channel, retriedDispatchId }: DispatchRequest,
-): Promise<Dispatch> {
+  channel: DispatchChannel,
+  revisions: Revision[],
+): Promise<Dispatch[]> {
+  const batchId = system.createUuid();
+  const at = new Date().toISOString();
   return database.write(async (sql) => {
-    const { pdfUri, revisionNumber } = await getReceipt(sql, receiptId);
-    if (!pdfUri) throw new Error(`startDispatch: pdfUri is null (receiptId=${receiptId})`);
-    const dispatch: Dispatch = {
-      id: retriedDispatchId ?? system.createUuid(),
+    const { dropboxAccountId } = await getSettings(sql);
+    const dispatches = revisions.map(({ id: revisionId, receiptId }): Dispatch => ({
+      id: system.createUuid(),
       receiptId,
-      revisionNumber,
+      revisionId,
       channel,
       status: 'pending',
-      remotePath: null,
       error: null,
+      at,
+      batchId,
+      dropboxAccountId: channel === 'dropbox' ? dropboxAccountId : null,
+      remotePath: null,
       attemptCount: 0,
       nextAttemptAt: null,
-      at: new Date().toISOString(),
-    };
-    await saveDispatch(sql, dispatch);
-    return dispatch;
+      retryDelayMs: 0,
+      dismissedAt: null,
+    }));
+    await insertDispatches(sql, dispatches);
+    return dispatches;
   });
 }
 
 /**
- * The dispatch can have been cancelled or deleted since it started. A success is recorded even
- * after a cancel, because the PDF did leave the device.
+ * A dispatch can have been cancelled or deleted since it started. A success is recorded even after
+ * a cancel, because the PDF did leave the device.
  */
 export function recordDispatchResult(
   { database }: ServiceContext,
-  dispatchId: string,
+  dispatches: Dispatch[],
   result: DispatchResult,
 ): Promise<void> {
+  const isDone = result.status === 'done';
   return database.write(async (sql) => {
-    const dispatch = await findDispatch(sql, dispatchId);
-    if (dispatch && result.status === 'done') {
-      const at = new Date().toISOString();
-      await saveDispatch(sql, { ...dispatch, error: null, nextAttemptAt: null, at, ...result });
-      await markReceiptSent(sql, dispatch.receiptId, dispatch.revisionNumber);
-    } else if (dispatch?.status === 'pending') {
-      await saveDispatch(sql, { ...dispatch, nextAttemptAt: null, ...result });
+    for (const { id } of dispatches) {
+      const dispatch = await findDispatch(sql, id);
+      if (!dispatch || (dispatch.status !== 'pending' && !isDone)) continue;
+      await saveDispatch(sql, {
+        ...dispatch,
+        error: null,
+        nextAttemptAt: null,
+        dismissedAt: null,
+        ...result,
+      });
+      if (isDone) await updateReceipt(sql, dispatch.receiptId);
     }
   });
-}
-
-/** Resolves to `null` if the receipt has no PDF or the file is missing. */
-export async function findPdfFile(
-  { database, fileStore }: ServiceContext,
-  receiptId: string,
-): Promise<{ path: string; uri: string } | null> {
-  const path = (await database.read((sql) => findReceipt(sql, receiptId)))?.pdfUri;
-  const uri = path && (await fileStore.findUri(path));
-  return path && uri ? { path, uri } : null;
 }
 
 /** Runs `attempt` and records its result. An exception is reported and recorded as a failure. */
 export async function runDispatchAttempt(
   context: ServiceContext,
-  { id, receiptId, channel }: Dispatch,
+  dispatches: Dispatch[],
   attempt: () => Promise<DispatchResult>,
 ): Promise<DispatchResult> {
   const result = await attempt().catch((error: unknown): DispatchResult => {
-    context.crashReporter.reportError(error, { receiptId, channel });
+    context.crashReporter.reportError(error, pick(dispatches[0], 'receiptId', 'channel'));
     return { status: 'failed', error: 'unexpected' };
   });
-  await recordDispatchResult(context, id, result);
+  await recordDispatchResult(context, dispatches, result);
   return result;
 }

@@ -22,10 +22,16 @@ export async function linkDropbox({
   uploadQueue,
 }: Services): Promise<LinkResult['outcome']> {
   if (!dropbox) return 'failed';
+  // Stops the queue, which would otherwise use the new token before its account is known.
+  await database.write((sql) => updateSettings(sql, { dropboxLinked: false }));
   const result = await dropbox.linkAccount();
   if (result.outcome === 'linked') {
     await database.write((sql) =>
-      updateSettings(sql, { dropboxLinked: true, dropboxAccountName: result.accountName }),
+      updateSettings(sql, {
+        dropboxLinked: true,
+        dropboxAccountId: result.accountId,
+        dropboxAccountName: result.accountName,
+      }),
     );
     void uploadQueue.processUploads();
   }

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 
-import { findOldestPendingUpload } from '@/database/dispatchRepository';
-import type { Dispatch } from '@/interfaces/models';
+import { findNextUpload } from '@/database/uploadRepository';
+import type { Dispatch } from '@/interfaces/dispatch';
 import type { Unsubscribe } from '@/interfaces/system';
 import type { ServiceContext, UploadQueue } from '@/services/serviceContext';
 import { createUploadQueueStore } from '@/stores/uploadQueueStore';
@@ -10,6 +10,12 @@ import { attemptUpload } from './attemptUpload';
 import { runDispatchAttempt } from './dispatches';
 import { getDropboxStatus } from './dropboxAccount';
 
+function getRemainingDelayMs({ nextAttemptAt, retryDelayMs }: Dispatch): number {
+  const remainingMs = nextAttemptAt ? Date.parse(nextAttemptAt) - Date.now() : 0;
+  // More than the whole delay remains only if the clock was set back.
+  return remainingMs > retryDelayMs ? 0 : remainingMs;
+}
+
 export function createUploadQueue(context: ServiceContext): UploadQueue {
   const { crashReporter, database, dropbox, networkMonitor, system } = context;
   const store = createUploadQueueStore();
@@ -17,8 +23,8 @@ export function createUploadQueue(context: ServiceContext): UploadQueue {
   let isStarted = false;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  async function findNextUpload(): Promise<Dispatch | null> {
-    const dispatch = await database.read(findOldestPendingUpload);
+  async function findRunnableUpload(): Promise<Dispatch | null> {
+    const dispatch = await database.read(findNextUpload);
     const canUpload =
       dispatch !== null &&
       (await getDropboxStatus(context)) === 'linked' &&
@@ -30,18 +36,18 @@ export function createUploadQueue(context: ServiceContext): UploadQueue {
     clearTimeout(retryTimer);
     if (!dropbox) return;
     for (;;) {
-      const dispatch = await findNextUpload();
+      const dispatch = await findRunnableUpload();
       if (!dispatch) return;
 
       // Later uploads wait too: a rate limit or an outage applies to all of them.
-      const delayMs = dispatch.nextAttemptAt ? Date.parse(dispatch.nextAttemptAt) - Date.now() : 0;
+      const delayMs = getRemainingDelayMs(dispatch);
       if (delayMs > 0) {
         retryTimer = setTimeout(processUploads, delayMs);
         return;
       }
 
       store.setState({ activeDispatchId: dispatch.id });
-      await runDispatchAttempt(context, dispatch, () =>
+      await runDispatchAttempt(context, [dispatch], () =>
         attemptUpload(context, dropbox, dispatch),
       ).finally(() => store.setState({ activeDispatchId: null }));
     }

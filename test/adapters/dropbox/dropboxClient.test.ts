@@ -4,13 +4,11 @@
  * @jest-environment ./test/support/JsdomEnvironment.js
  */
 import { waitFor } from '@testing-library/react-native';
-import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
-import { openAuthSessionAsync } from 'expo-web-browser';
+import { getItemAsync } from 'expo-secure-store';
 import { randomBytes } from 'node:crypto';
 
-import { createDropboxClient } from '@/adapters/dropbox/dropboxClient';
-
-import { APP_KEY, buildErrorResponse, DropboxServer } from '../../support/dropboxServer';
+import { buildErrorResponse } from '../../support/dropboxServer';
+import { startDropboxServer } from '../../support/dropboxSetup';
 
 jest.mock('expo-crypto', () => jest.requireActual('../../support/expoCrypto').expoCrypto);
 jest.mock('expo-secure-store');
@@ -26,26 +24,18 @@ let client;
 let createClient;
 
 beforeEach(async () => {
-  server = new DropboxServer();
-  const url = await server.start();
-  createClient = (timeoutMs = 20_000) =>
-    createDropboxClient(APP_KEY, { apiUrl: url, contentUrl: url, timeoutMs });
+  ({ server, secureItems, createClient } = await startDropboxServer());
   client = createClient();
-
-  secureItems = new Map();
-  getItemAsync.mockImplementation(async (key) => secureItems.get(key) ?? null);
-  setItemAsync.mockImplementation(async (key, value) => secureItems.set(key, value));
-  deleteItemAsync.mockImplementation(async (key) => secureItems.delete(key));
-  openAuthSessionAsync.mockImplementation(async (authorizationUrl) => ({
-    type: 'success',
-    url: server.grantAccess(authorizationUrl),
-  }));
 });
 
 afterEach(() => server.stop());
 
-test('linking with PKCE returns the account name', async () => {
-  expect(await client.linkAccount()).toEqual({ outcome: 'linked', accountName: 'Jonas Weber' });
+test('linking with PKCE returns the account', async () => {
+  expect(await client.linkAccount()).toEqual({
+    outcome: 'linked',
+    accountId: 'dbid:1',
+    accountName: 'Jonas Weber',
+  });
 });
 
 test('only the refresh token is stored', async () => {

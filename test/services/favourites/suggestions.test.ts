@@ -3,7 +3,13 @@ import { deleteReceipt } from '@/services/receipts/deleteReceipt';
 import { buildPersonKey } from '@/utils/participants';
 
 import { buildEntry, buildGuest, buildGuests } from '../../support/builders';
-import { addCompleteReceipt, addDraft, addFavourite, createServices } from '../../support/services';
+import {
+  addCompleteReceipt,
+  addCorrection,
+  addDraft,
+  addFavourite,
+  createServices,
+} from '../../support/services';
 
 let services;
 
@@ -20,7 +26,7 @@ async function listLabels(kind, options?) {
 }
 
 describe('findSuggestions', () => {
-  test('ranks favourites by use count before history by date', async () => {
+  test('ranks favourites by use count before used values by date', async () => {
     await addCompleteReceipt(services, { occasion: 'Recent', mealDate: '2025-03-02' });
     await addCompleteReceipt(services, { occasion: 'Older', mealDate: '2025-03-01' });
     await addFavourite(services, 'occasion', 'Rare', { useCount: 1 });
@@ -28,7 +34,7 @@ describe('findSuggestions', () => {
     expect(await listLabels('occasion')).toEqual(['Usual', 'Rare', 'Recent', 'Older']);
   });
 
-  test('ranks a word-prefix match from history before a substring match from favourites', async () => {
+  test('ranks a word-prefix match from a receipt before a substring match from favourites', async () => {
     await addFavourite(services, 'occasion', 'Projektabschluss');
     await addCompleteReceipt(services, { occasion: 'ERP-Abschluss' });
     expect(await listLabels('occasion', { query: 'abschl' })).toEqual([
@@ -37,7 +43,7 @@ describe('findSuggestions', () => {
     ]);
   });
 
-  test('lists a favourite that is also in the history once', async () => {
+  test('lists a favourite that is also on a receipt once', async () => {
     await addFavourite(services, 'occasion', 'Messe');
     await addCompleteReceipt(services, { occasion: 'MESSE' });
     expect(await listLabels('occasion')).toEqual(['Messe']);
@@ -67,6 +73,12 @@ describe('findSuggestions', () => {
       'Nordlicht KG',
       'Nordwerk GmbH',
     ]);
+  });
+
+  test('keeps the values of a receipt under correction', async () => {
+    await addCorrection(services);
+
+    expect(await listLabels('place')).toEqual(['Trattoria da Lucia']);
   });
 
   test('ignores drafts', async () => {

@@ -1,11 +1,13 @@
-import { deleteReceipt } from '@/services/receipts/deleteReceipt';
-import { sendReceipt } from '@/services/sending/sendReceipt';
+import times from 'lodash/times';
 
+import { deleteReceipt } from '@/services/receipts/deleteReceipt';
+
+import { readStorage } from '../../support/faults';
 import {
   addSignedReceipt,
+  correctReceipt,
   createServices,
-  readDispatches,
-  readReceipt,
+  sendReceipts,
 } from '../../support/services';
 
 let services;
@@ -16,20 +18,33 @@ beforeEach(async () => {
   receiptId = await addSignedReceipt(services);
 });
 
-test('deleting removes the dispatches', async () => {
-  await sendReceipt(services, { receiptId, channel: 'email' });
-  await deleteReceipt(services, receiptId);
-  expect(await readDispatches(services, receiptId)).toEqual([]);
-});
+test('deleting removes every revision, dispatch and file of the receipt, and nothing else', async () => {
+  const expectedState = await readStorage(services);
+  const correctedId = await addSignedReceipt(services);
+  await sendReceipts(services, 'email', correctedId);
+  await correctReceipt(services, correctedId, { tipText: '20' });
 
-test('deleting keeps only the files of other receipts', async () => {
-  const { billPhotoUri, pdfUri } = await readReceipt(services, await addSignedReceipt(services));
-  await deleteReceipt(services, receiptId);
-  expect([...services.fileStore.files.keys()]).toEqual([billPhotoUri, pdfUri]);
+  await deleteReceipt(services, correctedId);
+
+  expect(await readStorage(services)).toEqual(expectedState);
 });
 
 test('deleting removes cached originals of photos', async () => {
-  services.fileStore.createTemporaryFile('original with GPS tags');
+  services.fileStore.addTemporaryFile('original with GPS tags');
+
   await deleteReceipt(services, receiptId);
+
   expect(services.fileStore.temporaryFiles.size).toBe(0);
+});
+
+test('a directory that cannot be deleted does not keep the files of nine other receipts', async () => {
+  const { deletePath, files } = services.fileStore;
+  const expectedPaths = [...files.keys()];
+  const otherIds = await Promise.all(times(9, () => addSignedReceipt(services)));
+  services.fileStore.deletePath = (path) =>
+    path.includes(receiptId) ? Promise.reject(new Error('injected fault')) : deletePath(path);
+
+  for (const id of [receiptId, ...otherIds]) await deleteReceipt(services, id);
+
+  expect([...files.keys()]).toEqual(expectedPaths);
 });

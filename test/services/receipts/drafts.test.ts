@@ -1,12 +1,18 @@
-import { attachPhoto } from '@/services/bill/photos';
-import { createDraft, discardUntouchedDraft, saveEntry } from '@/services/receipts/drafts';
+import { listCheckedPages, removePage } from '@/services/bill/pages';
+import { buildDraft, createDraft, finishEditing, saveEntry } from '@/services/receipts/drafts';
+import { changeSettings } from '@/services/settings';
 
-import { buildEntry, PHOTO } from '../../support/builders';
+import { buildEntry } from '../../support/builders';
 import {
   addCompleteReceipt,
-  changeSettings,
+  addCorrection,
+  addDraft,
+  addPreparedPhoto,
   createServices,
+  readPageLabels,
   readReceipt,
+  readRevisions,
+  readSettings,
   restartServices,
 } from '../../support/services';
 
@@ -59,16 +65,40 @@ test.each([
   { hostCompany: 'Helio AG' },
 ])('a draft with only %j is kept', async (changes) => {
   const draft = await readReceipt(services, await createDraft(services));
-  await saveEntry(services, draft.id, { ...draft, ...changes });
-  await discardUntouchedDraft(services, draft.id);
+  await finishEditing(services, draft.id, { ...draft, ...changes });
   expect(await readReceipt(services, draft.id)).toMatchObject(changes);
 });
 
-test('a draft whose photo is still being processed is kept', async () => {
+test('a draft whose photo is still being stored is kept', async () => {
   const receiptId = await createDraft(services);
+
   await Promise.all([
-    attachPhoto(services, receiptId, PHOTO),
-    discardUntouchedDraft(services, receiptId),
+    addPreparedPhoto(services, receiptId),
+    finishEditing(services, receiptId, null),
   ]);
-  expect((await readReceipt(services, receiptId)).billPhotoUri).toMatch(/\.jpg$/);
+
+  expect(await readPageLabels(services, receiptId)).toEqual(['camera 0°']);
+});
+
+test('a correction is kept although all its content was removed', async () => {
+  const receiptId = await addCorrection(services);
+  await removePage(services, (await listCheckedPages(services, receiptId))[0]);
+
+  await finishEditing(
+    services,
+    receiptId,
+    buildDraft(receiptId, new Date(), await readSettings(services)),
+  );
+
+  expect(await readRevisions(services, receiptId)).toHaveLength(1);
+});
+
+test('the lines of a pasted address are stored with commas', async () => {
+  const receiptId = await addDraft(services, {
+    placeAddress: 'Lindenstraße 14,\r\n80331 München\nDeutschland\n',
+  });
+
+  expect((await readReceipt(services, receiptId)).placeAddress).toBe(
+    'Lindenstraße 14, 80331 München, Deutschland',
+  );
 });

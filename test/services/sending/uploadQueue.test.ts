@@ -1,19 +1,20 @@
-import { clearUploadDelays } from '@/database/dispatchRepository';
 import { deleteReceipt } from '@/services/receipts/deleteReceipt';
 import { revertReceiptToDraft } from '@/services/receipts/revertReceipt';
 import { signReceipt } from '@/services/receipts/signing';
 import { linkDropbox } from '@/services/sending/dropboxAccount';
-import { sendReceipt } from '@/services/sending/sendReceipt';
+import { retryUploads } from '@/services/sending/uploads';
+import { changeSettings } from '@/services/settings';
 
 import { SIGNATURE } from '../../support/builders';
 import { createDeferred } from '../../support/deferred';
 import {
   addSignedReceipt,
-  changeSettings,
   createServices,
   readDispatches,
+  readLatestRevision,
   readReceipt,
   restartServices,
+  sendReceipts,
 } from '../../support/services';
 
 const HOUR_MS = 3_600_000;
@@ -36,8 +37,8 @@ beforeEach(async () => {
 
 afterEach(() => stopProcessing());
 
-async function queueUpload(request = {}) {
-  await sendReceipt(services, { receiptId, channel: 'dropbox', ...request });
+async function queueUpload(id = receiptId) {
+  await sendReceipts(services, 'dropbox', id);
   await jest.advanceTimersByTimeAsync(0);
 }
 
@@ -76,12 +77,11 @@ describe('upload', () => {
   test('sends the stored bytes to the configured folder', async () => {
     await changeSettings(services, { dropboxFolder: 'Geschäftsessen/2027' });
     await queueUpload();
-    const bytes = await services.fileStore.readBytes(
-      (await readReceipt(services, receiptId)).pdfUri,
-    );
+    const { pdfUri } = await readLatestRevision(services, receiptId);
     expect(uploadFile).toHaveBeenCalledWith(
       '/Geschäftsessen/2027/Bewirtung_2025-03-07_trattoria-da-lucia.pdf',
-      bytes,
+      new Uint8Array(services.fileStore.files.get(pdfUri)),
+      expect.any(AbortSignal),
     );
   });
 
@@ -93,10 +93,45 @@ describe('upload', () => {
 
   test('starts only after the previous one has ended', async () => {
     const finishUpload = await startSlowUpload();
-    await queueUpload();
+    await queueUpload(await addSignedReceipt(services));
     expect(uploadFile).toHaveBeenCalledTimes(1);
     await finishUpload(SUCCESS);
     expect(uploadFile).toHaveBeenCalledTimes(2);
+  });
+
+  test('runs in the order of queueing', async () => {
+    services.networkMonitor.setConnected(false);
+    for (const placeName of ['b', 'a', 'c'])
+      await queueUpload(await addSignedReceipt(services, { placeName }));
+
+    services.networkMonitor.setConnected(true);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(uploadFile.mock.calls.map(([path]) => path.slice(-5))).toEqual([
+      'b.pdf',
+      'a.pdf',
+      'c.pdf',
+    ]);
+  });
+
+  test('of several receipts is queued in one commit', async () => {
+    const otherId = await addSignedReceipt(services);
+    const listener = jest.fn();
+    services.networkMonitor.setConnected(false);
+    services.database.subscribeToChanges(listener);
+
+    await sendReceipts(services, 'dropbox', receiptId, otherId);
+
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
+  test('of a PDF that was truncated in the queue fails without a request', async () => {
+    services.fileStore.truncateFile((await readLatestRevision(services, receiptId)).pdfUri);
+
+    await queueUpload();
+
+    expect(await readDispatch()).toMatchObject({ status: 'failed', error: 'fileDamaged' });
+    expect(uploadFile).not.toHaveBeenCalled();
   });
 
   test('fails at once on a refusal', async () => {
@@ -148,7 +183,7 @@ describe('backoff', () => {
     recordFailingAttempts();
     await queueUpload();
     await jest.advanceTimersByTimeAsync(HOUR_MS);
-    await queueUpload({ retriedDispatchId: (await readDispatch()).id });
+    await retryUploads(services);
     expect(await readDispatches(services, receiptId)).toMatchObject([
       { status: 'pending', attemptCount: 1 },
     ]);
@@ -157,8 +192,17 @@ describe('backoff', () => {
   test('is skipped by "Retry now"', async () => {
     uploadFile.mockResolvedValueOnce(SERVER_FAILURE);
     await queueUpload();
-    await services.database.write(clearUploadDelays);
-    await services.uploadQueue.processUploads();
+    await retryUploads(services);
+    expect((await readDispatch()).status).toBe('done');
+  });
+
+  test('still takes 5 s after the clock was set back a day', async () => {
+    uploadFile.mockResolvedValueOnce(SERVER_FAILURE);
+    await queueUpload();
+
+    jest.setSystemTime(Date.now() - 24 * HOUR_MS);
+    await jest.advanceTimersByTimeAsync(5_000);
+
     expect((await readDispatch()).status).toBe('done');
   });
 
@@ -205,6 +249,15 @@ describe('during an upload', () => {
     await revertReceiptToDraft(services, receiptId);
     await finishUpload(SUCCESS);
     expect((await readReceipt(services, receiptId)).status).toBe('draft');
+  });
+
+  test('a success after the cancel by an edit is recorded', async () => {
+    const finishUpload = await startSlowUpload();
+    await revertReceiptToDraft(services, receiptId);
+
+    await finishUpload(SUCCESS);
+
+    expect(await readDispatch()).toMatchObject({ status: 'done', error: null });
   });
 
   test('a new revision is not marked as sent by the upload of the old one', async () => {
