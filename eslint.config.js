@@ -1,29 +1,58 @@
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 
-const DEV_CODE = {
-  group: ['**/dev/**', '**/test/**', '**/e2e/**'],
-  message: 'Production code must not import dev/, test/ or e2e/.',
-};
+/** The directories of src/, from the top. A layer imports only from itself and from those below. */
+const LAYERS = [
+  ['navigation'],
+  ['screens'],
+  ['components'],
+  ['hooks'],
+  ['providers'],
+  ['services'],
+  ['database', 'pdf', 'schemas'],
+  ['utils', 'interfaces', 'stores', 'i18n', 'styles', 'constants', 'config'],
+];
 
-const ADAPTERS = {
-  group: ['**/adapters/**'],
-  message: 'Only entry points import adapters. Use the Adapters interface.',
-};
+function toPaths(directories) {
+  return directories.map((directory) => `./src/${directory}`);
+}
+
+const IMPORT_ZONES = [
+  ...LAYERS.slice(1).map((layer, index) => ({
+    target: toPaths(layer),
+    from: toPaths(LAYERS.slice(0, index + 1).flat()),
+    except: ['routes.ts'],
+    message: 'Imports run one way, from the UI layers to the logic layers.',
+  })),
+  {
+    target: toPaths(['navigation', 'screens', 'components']),
+    from: './src/database',
+    message: 'Views read through query hooks and write through services.',
+  },
+  {
+    target: [...toPaths(LAYERS.flat()), './src/App.tsx'],
+    from: './src/adapters',
+    message: 'Only entry points import adapters. Use the Adapters interface.',
+  },
+  {
+    target: './src/adapters',
+    from: toPaths(
+      LAYERS.flat().filter((directory) => ![...LAYERS.at(-1), 'pdf'].includes(directory)),
+    ),
+    message: 'Adapters import only the lowest layer and the page layout.',
+  },
+  {
+    target: ['./src', './index.tsx'],
+    from: ['./bench', './dev', './e2e', './test'],
+    message: 'Production code must not import development code.',
+  },
+];
 
 const IO_LIBRARIES = {
   regex:
-    '^(axios|@bugsnag/|@react-native-community/|react-native-pdf-renderer|expo-(auth-session|camera|contacts|crypto|file-system|haptics|image-|localization|mail-composer|print|secure-store|sharing|splash-screen|sqlite))',
+    '^(axios|@bugsnag/|@react-native-community/|react-native-pdf-renderer|expo-(auth-session|camera|contacts|crypto|document-picker|file-system|haptics|image-|localization|mail-composer|print|screen-orientation|secure-store|sharing|splash-screen|sqlite))',
   message: 'Only src/adapters/ imports libraries that do device or network I/O.',
 };
-
-const UI_LAYERS = {
-  group: ['@/screens/**', '@/components/**', '@/hooks/**', '@/navigation/**', '@/providers/**'],
-  message: 'Imports run one way, from the UI layers to the logic layers.',
-};
-
-const SCREENS = { group: ['@/screens/**'], message: 'Only the navigators import screens.' };
-const SERVICES = { group: ['@/services/**'], message: 'This layer is below src/services/.' };
 
 const CONTACTS_ROOT = {
   regex: '^expo-contacts$',
@@ -33,12 +62,13 @@ const CONTACTS_ROOT = {
 function restrictImports(files, patterns) {
   return {
     files,
-    rules: { 'no-restricted-imports': ['error', { patterns: [DEV_CODE, ...patterns] }] },
+    rules: { 'no-restricted-imports': ['error', { patterns }] },
   };
 }
 
 const MISSING_IN_HERMES = [
   { property: 'toSorted' },
+  { property: 'throwIfAborted' },
   { property: 'formatToParts' },
   { object: 'Array', property: 'fromAsync' },
   { object: 'Object', property: 'groupBy' },
@@ -58,6 +88,7 @@ module.exports = defineConfig([
   {
     files: ['src/**', 'index.tsx'],
     rules: {
+      'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
       'no-console': 'error',
       'no-restricted-globals': ['error', ...MISSING_GLOBALS],
       'no-restricted-properties': ['error', ...MISSING_IN_HERMES],
@@ -70,12 +101,6 @@ module.exports = defineConfig([
       '@typescript-eslint/no-explicit-any': 'error',
     },
   },
-  restrictImports(['src/**'], [ADAPTERS, IO_LIBRARIES]),
-  restrictImports(['src/{components,hooks}/**'], [ADAPTERS, IO_LIBRARIES, SCREENS]),
-  restrictImports(['src/services/**'], [ADAPTERS, IO_LIBRARIES, UI_LAYERS]),
-  restrictImports(
-    ['src/{database,pdf,schemas,utils,interfaces,stores,i18n,styles}/**'],
-    [ADAPTERS, IO_LIBRARIES, UI_LAYERS, SERVICES],
-  ),
-  restrictImports(['src/adapters/**', 'index.tsx'], [CONTACTS_ROOT, UI_LAYERS, SERVICES]),
+  restrictImports(['src/**'], [IO_LIBRARIES]),
+  restrictImports(['src/adapters/**'], [CONTACTS_ROOT]),
 ]);
