@@ -25,8 +25,10 @@ export function listCheckedPages(
 }
 
 /** Resolves once no page is being checked, prepared or edited. */
-export function waitForPages({ billMutex }: ServiceContext): Promise<void> {
-  return billMutex.waitForUnlock();
+export async function waitForPages({ billMutex, receiptMutex }: ServiceContext): Promise<void> {
+  // The holder of the receipt lock can be about to start a preparation.
+  await receiptMutex.waitForUnlock();
+  await billMutex.waitForUnlock();
 }
 
 /** Rejects if the page's receipt is signed. Does nothing if the page was deleted. */

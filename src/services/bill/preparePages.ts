@@ -72,12 +72,12 @@ export function startPreparation(context: ServiceContext, pageId: string): void 
   context.billMutex.runExclusive(preparePage).catch(context.crashReporter.reportError);
 }
 
-export async function retryPreparation(context: ServiceContext, pageId: string): Promise<void> {
+export const retryPreparation = withReceiptLock(async (context, pageId: string): Promise<void> => {
   const page = await context.database.read((sql) => findBillPage(sql, pageId));
   if (!page?.pendingEdit) return;
-  await changePage(context, pageId, { state: 'preparing' });
+  await context.database.write((sql) => updatePage(sql, pageId, { state: 'preparing' }));
   startPreparation(context, pageId);
-}
+});
 
 /** Each page is resumed once, because its picture can be what ended the app. */
 export async function resumePreparations(

@@ -2,6 +2,7 @@ import times from 'lodash/times';
 
 import { addLibraryPictures, addPdf, addPhoto } from '@/services/bill/addPages';
 import { listCheckedPages, sharePdfPage, waitForPages } from '@/services/bill/pages';
+import { retryPreparation } from '@/services/bill/preparePages';
 import { createDraft, saveEntry } from '@/services/receipts/drafts';
 
 import { buildEntry } from '../../support/builders';
@@ -91,6 +92,16 @@ describe('a camera photo', () => {
     expect(await readPageStates()).toEqual(['unreadable']);
   });
 
+  test('is awaited from the moment of its Retry', async () => {
+    services.imageProcessor.preparePicture.mockResolvedValueOnce(null);
+    await addPreparedPhoto(services, receiptId);
+
+    void retryPreparation(services, (await listCheckedPages(services, receiptId))[0].id);
+    await waitForPages(services);
+
+    expect(await readPageStates()).toEqual(['ready']);
+  });
+
   test('leaves only its prepared file', async () => {
     await addPreparedPhoto(services, receiptId);
 
@@ -107,6 +118,18 @@ describe('library pictures', () => {
     );
 
     expect(await readPageLabels(services, receiptId)).toEqual(['camera 0°', 'rest 0°', 'slip 0°']);
+  });
+
+  test('are awaited while they are still being checked', async () => {
+    const { readBytes } = services.fileStore;
+    const pendingRead = createDeferred();
+    services.fileStore.readBytes = (uri) => pendingRead.promise.then(() => readBytes(uri));
+    void addLibraryPictures(services, receiptId);
+    await jest.advanceTimersByTimeAsync(0);
+
+    await Promise.all([waitForPages(services), pendingRead.resolve()]);
+
+    expect(await readPageStates()).toEqual(['ready']);
   });
 
   test('beyond the tenth page are refused', async () => {
