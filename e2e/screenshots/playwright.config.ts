@@ -9,7 +9,7 @@ const VIEWPORTS = [
   { width: 1194, height: 834 },
 ];
 
-export default defineConfig(createConfig({ port: 8183, isProduction: true }), {
+export default defineConfig(createConfig({ port: 8183, isProduction: false }), {
   projects: VIEWPORTS.flatMap((viewport) =>
     ['de-DE', 'en-GB'].map((locale) => ({
       name: `${viewport.width}x${viewport.height}-${locale.slice(0, 2)}`,

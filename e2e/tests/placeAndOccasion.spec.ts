@@ -66,7 +66,7 @@ test('the notes are in view on a small phone, and do not block signing', async (
   await app.pressButtons('Check & sign');
   await app.drawSignature();
 
-  for (const text of [/may be too general/, /Above €250/])
+  for (const text of [/Occasion is vague/, /Above €250/])
     await expect(app.getText(text)).toBeInViewport({ ratio: 1 });
   await expect(app.getButton('Confirm')).toBeEnabled();
 });

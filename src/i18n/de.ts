@@ -20,6 +20,7 @@ export const de: Translation = {
     open: 'Öffnen',
     pageOf: 'Seite {{pageNumber}} von {{pageCount}}',
     remove: 'Entfernen',
+    add: 'Neu',
   },
   discard: {
     title: 'Änderungen verwerfen?',
@@ -227,10 +228,18 @@ export const de: Translation = {
     subtitle_zero: 'Alle Angaben sind vollständig',
     subtitle_one: '{{count}} Hinweis vor der Unterschrift',
     subtitle_other: '{{count}} Hinweise vor der Unterschrift',
-    vagueOccasion: '„{{occasion}}“ ist sehr allgemein. Nennen Sie Projekt oder Thema.',
     editOccasion: 'Ändern',
-    hostOnBill: 'Über 250\u00a0€ müssen Ihr Name und Ihre Anschrift auf der Rechnung stehen.',
-    possibleDuplicate: 'Datum und Betrag gibt es schon: {{placeName}}.',
+    note: {
+      vagueOccasion: '„{{subject}}“ ist sehr allgemein. Nennen Sie Projekt oder Thema.',
+      hostOnBill: 'Über 250\u00a0€ müssen Ihr Name und Ihre Anschrift auf der Rechnung stehen.',
+      possibleDuplicate: 'Datum und Betrag gibt es schon: {{subject}}.',
+    },
+    shortNote: {
+      vagueOccasion: 'Anlass sehr allgemein',
+      hostOnBill: 'Über 250\u00a0€: Ihr Name und Ihre Anschrift müssen auf die Rechnung',
+      possibleDuplicate: 'Datum und Betrag gibt es schon',
+    },
+    cityPrefix: 'Ort',
   },
   detail: {
     pdf: 'PDF-Vorschau',
@@ -494,7 +503,7 @@ export const de: Translation = {
   },
   crop: {
     title: 'Zuschneiden',
-    hint: 'Ziehen Sie die Ecken an den Rand der Rechnung.',
+    hint: 'Ziehen Sie die Ecken an die Rechnung.',
     wholePicture: 'Ganzes Bild',
     edge: {
       top: 'Oberer Rand',

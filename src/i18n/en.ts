@@ -18,6 +18,7 @@ export const en = {
     open: 'Open',
     pageOf: 'Page {{pageNumber}} of {{pageCount}}',
     remove: 'Remove',
+    add: 'Add',
   },
   discard: {
     title: 'Discard your changes?',
@@ -219,10 +220,18 @@ export const en = {
     subtitle_zero: 'Everything is complete',
     subtitle_one: '{{count}} note before you sign',
     subtitle_other: '{{count}} notes before you sign',
-    vagueOccasion: '“{{occasion}}” may be too general. Name the project or topic.',
     editOccasion: 'Edit',
-    hostOnBill: 'Above €250, have the restaurant put your name and address on the bill.',
-    possibleDuplicate: 'Another receipt has this date and total: {{placeName}}.',
+    note: {
+      vagueOccasion: '“{{subject}}” may be too general. Name the project or topic.',
+      hostOnBill: 'Above €250, have the restaurant put your name and address on the bill.',
+      possibleDuplicate: 'Another receipt has this date and total: {{subject}}.',
+    },
+    shortNote: {
+      vagueOccasion: 'Occasion is vague',
+      hostOnBill: 'Above €250, the bill needs your name and address',
+      possibleDuplicate: 'Same date and total exist',
+    },
+    cityPrefix: 'Signed in',
   },
   detail: {
     pdf: 'PDF preview',

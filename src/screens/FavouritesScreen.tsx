@@ -51,7 +51,16 @@ export function FavouritesScreen(): ReactElement {
     <>
       <TabHeader
         title={t('favourites.title')}
-        trailing={<Button variant="onHeader" isSmall icon="add" {...addAction} />}
+        trailing={
+          <Button
+            variant="onHeader"
+            isSmall
+            icon="add"
+            label={t('common.add')}
+            aria-label={addAction.label}
+            onPress={addAction.onPress}
+          />
+        }
       >
         <SegmentedControl
           values={FAVOURITE_KINDS}

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { MealSummary } from '@/components/receipts/MealSummary';
 import { SigningArea } from '@/components/signature/SigningArea';
 import { SigningCityCard } from '@/components/signature/SigningCityCard';
-import { SigningNoteView } from '@/components/signature/SigningNoteView';
+import { SigningNotes } from '@/components/signature/SigningNotes';
 import { Card } from '@/components/ui/Card';
 import { ScreenLoader } from '@/components/ui/ScreenLoader';
 import { StackHeader } from '@/components/ui/StackHeader';
@@ -18,11 +18,10 @@ import { spacing } from '@/styles/theme';
 
 function SignatureContent({ receipt, signingCity, notes }: SigningPreview): ReactElement {
   const { t } = useTranslation();
-  const { isShort } = useBreakpoints();
+  const { isShort, isWide } = useBreakpoints();
   const signing = useSignReceipt(receipt.id, signingCity);
-  const noteViews = notes.map((note) => (
-    <SigningNoteView key={note.type} receiptId={receipt.id} note={note} />
-  ));
+  const hasNotes = notes.length > 0;
+  const noteViews = <SigningNotes receiptId={receipt.id} notes={notes} />;
 
   return (
     <>
@@ -35,11 +34,11 @@ function SignatureContent({ receipt, signingCity, notes }: SigningPreview): Reac
           noteViews
         ) : (
           <Card style={styles.card}>
-            <MealSummary values={receipt} isOccasionHidden={notes.length > 0} />
+            <MealSummary values={receipt} isOccasionHidden={hasNotes} />
             {noteViews}
           </Card>
         )}
-        <SigningCityCard {...signing} />
+        <SigningCityCard signing={signing} isCompact={hasNotes && !isWide} />
       </SigningArea>
     </>
   );

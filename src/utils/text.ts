@@ -37,3 +37,18 @@ export function getInitials(name: string): string {
 export function formatHex(bytes: Iterable<number>): string {
   return Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
 }
+
+/** Keeps the end, at which similar texts usually differ. It cuts between words where it can. */
+export function truncateMiddle(text: string, maxLength: number): string {
+  const characters = [...text];
+  if (characters.length <= maxLength) return text;
+  const start = characters
+    .slice(0, maxLength / 2)
+    .join('')
+    .replace(/ \S*$/, '');
+  const end = characters
+    .slice(-maxLength / 2)
+    .join('')
+    .replace(/^\S* /, '');
+  return `${start} … ${end}`;
+}

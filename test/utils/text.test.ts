@@ -1,4 +1,4 @@
-import { cleanText, getInitials } from '@/utils/text';
+import { cleanText, getInitials, truncateMiddle } from '@/utils/text';
 
 test.each([
   ['AM', 'Prof. Dr. Anna Müller'],
@@ -17,4 +17,12 @@ test.each([
   ['a NUL character', 'Anna\0 Müller'],
 ])('cleanText gives the clean name for one with %s', (_description, text) => {
   expect(cleanText(text)).toBe('Anna Müller');
+});
+
+test.each([
+  ['Messe', 'Messe'],
+  ['Abstimmung des Rahmenvertrags für Werk 3', 'Abstimmung … für Werk 3'],
+  ['Rahmenvertragsverhandlungsrunde', 'Rahmenvertra … ndlungsrunde'],
+])('truncateMiddle shortens "%s" to "%s"', (text, expectedText) => {
+  expect(truncateMiddle(text, 24)).toBe(expectedText);
 });

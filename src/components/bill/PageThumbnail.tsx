@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import type { CheckedBillPage } from '@/interfaces/bill';
 import { layout } from '@/styles/layout';
-import { colors } from '@/styles/theme';
+import { colors, spacing } from '@/styles/theme';
 
 import { PagePicture } from './PagePicture';
 
@@ -36,6 +36,7 @@ export function PageThumbnail({ page }: { page: CheckedBillPage }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  thumbnail: { flex: 1, backgroundColor: colors.background },
+  // The padding leaves room for the page number.
+  thumbnail: { flex: 1, paddingBottom: spacing.xl, backgroundColor: colors.background },
   fault: { backgroundColor: colors.dangerTint },
 });

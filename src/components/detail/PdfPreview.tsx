@@ -61,7 +61,9 @@ export function PdfPreview({
           {thumbnailPages.length > 0 && (
             <View style={styles.thumbnails}>
               {thumbnailPages.map((page) => (
-                <PageThumbnail key={page.id} page={page} />
+                <View key={page.id} style={styles.thumbnail}>
+                  <PageThumbnail page={page} />
+                </View>
               ))}
             </View>
           )}
@@ -92,7 +94,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     pointerEvents: 'none',
   },
-  thumbnails: { width: '31%', gap: spacing.sm },
+  thumbnails: { justifyContent: 'center', width: '31%', gap: spacing.sm },
+  thumbnail: { flex: 1, maxHeight: '66%' },
   footer: {
     paddingHorizontal: spacing.lg,
     paddingVertical: 2,

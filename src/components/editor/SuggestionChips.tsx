@@ -6,27 +6,16 @@ import type { IconName } from '@/components/ui/Icon';
 import { type SuggestionProps, useSuggestions } from '@/hooks/favourites/useSuggestions';
 import type { Suggestion, SuggestionKind } from '@/interfaces/models';
 import { buildSuggestionKey } from '@/services/favourites/suggestions';
+import { truncateMiddle } from '@/utils/text';
 
 /** Fits the card on the smallest phone. A longer label takes two lines. */
 const MAX_CHIP_WIDTH = 250;
-const LABEL_START_LENGTH = 26;
-const LABEL_END_LENGTH = 22;
-
-/** Keeps the end, at which similar occasions and addresses usually differ. */
-function shortenLabel(label: string): string {
-  const characters = [...label];
-  if (characters.length <= LABEL_START_LENGTH + LABEL_END_LENGTH) return label;
-  return [
-    ...characters.slice(0, LABEL_START_LENGTH),
-    '… ',
-    ...characters.slice(-LABEL_END_LENGTH),
-  ].join('');
-}
+const MAX_LABEL_LENGTH = 46;
 
 /** Adds the company or address if another suggestion has the same label. */
 function buildChipLabel({ label, detail }: Suggestion, suggestions: Suggestion[]): string {
   const isAmbiguous = suggestions.filter((other) => other.label === label).length > 1;
-  return shortenLabel(isAmbiguous && detail ? `${label} · ${detail}` : label);
+  return truncateMiddle(isAmbiguous && detail ? `${label} · ${detail}` : label, MAX_LABEL_LENGTH);
 }
 
 function getChipIcon(kind: SuggestionKind, { favouriteId }: Suggestion): IconName {

@@ -18,11 +18,15 @@ export function NoReceipts(): ReactElement {
   return (
     <EmptyState
       illustration={
-        <View style={styles.ring}>
-          <View style={styles.circle}>
-            <Logo size={isShort ? 60 : 86} />
+        isShort ? (
+          'receipt-outline'
+        ) : (
+          <View style={styles.ring}>
+            <View style={styles.circle}>
+              <Logo size={86} />
+            </View>
           </View>
-        </View>
+        )
       }
       title={t('receipts.emptyTitle')}
       message={t('receipts.emptyMessage')}

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
+import { useBreakpoints } from '@/hooks/ui/useBreakpoints';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { describeMissingFields } from '@/i18n/describeMissingFields';
 import type { ReceiptListItem } from '@/interfaces/models';
@@ -24,22 +25,35 @@ function describeReceipt(t: TFunction, receipt: ReceiptListItem): string {
   return describeMissingFields(t, failingFields.length > 0 ? failingFields : ['signature']);
 }
 
-/** The third line names the guests, unless something needs the user's attention. */
-function getRemark(t: TFunction, receipt: ReceiptListItem): { text: string; color: ColorName } {
+function findRemark(
+  t: TFunction,
+  receipt: ReceiptListItem,
+): { text: string; color: ColorName } | null {
   if (receipt.hasFailedUpload) return { text: t('receipts.uploadFailed'), color: 'danger' };
-  if (isCorrection(receipt)) return { text: t('receipts.correction'), color: 'info' };
-  return { text: joinNames(receipt.guests, 1), color: 'mutedText' };
+  return isCorrection(receipt) ? { text: t('receipts.correction'), color: 'info' } : null;
 }
 
 export function ReceiptRow({ receipt }: { receipt: ReceiptListItem }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isNarrow } = useBreakpoints();
   const { formatCents, formatDate } = useFormat();
   const { id, status, mealDate, totalCents } = receipt;
   const title = receipt.placeName || t('receipts.noPlace');
   const description = describeReceipt(t, receipt);
   const total = totalCents === null ? '' : formatCents(totalCents);
-  const remark = getRemark(t, receipt);
+  const remark = findRemark(t, receipt);
+  const totalText = <AppText variant="bodyStrong">{total}</AppText>;
+  const remarkOrGuests = (
+    <AppText
+      variant="caption"
+      color={remark?.color ?? 'mutedText'}
+      numberOfLines={1}
+      style={layout.shrink}
+    >
+      {remark?.text ?? joinNames(receipt.guests, 1)}
+    </AppText>
+  );
 
   return (
     <Touchable
@@ -49,7 +63,7 @@ export function ReceiptRow({ receipt }: { receipt: ReceiptListItem }): ReactElem
         total,
         t(`status.${status}`),
         description,
-        remark.text,
+        remark?.text,
       ]
         .filter(Boolean)
         .join(', ')}
@@ -76,15 +90,14 @@ export function ReceiptRow({ receipt }: { receipt: ReceiptListItem }): ReactElem
           >
             {title}
           </AppText>
-          <AppText variant="bodyStrong">{total}</AppText>
+          {!isNarrow && totalText}
         </View>
         <AppText variant="caption" color="mutedText" numberOfLines={status === 'draft' ? 2 : 1}>
           {description}
         </AppText>
-        <View style={layout.row}>
-          <AppText variant="caption" color={remark.color} numberOfLines={1} style={layout.fill}>
-            {remark.text}
-          </AppText>
+        {isNarrow && remark && remarkOrGuests}
+        <View style={[layout.row, styles.lastLine]}>
+          {isNarrow ? totalText : remarkOrGuests}
           <StatusBadge status={status} />
         </View>
       </View>
@@ -108,4 +121,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceMuted,
   },
   month: { marginTop: -3 },
+  lastLine: { justifyContent: 'space-between' },
 });

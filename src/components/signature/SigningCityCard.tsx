@@ -13,24 +13,44 @@ import { layout } from '@/styles/layout';
 import { sizes } from '@/styles/theme';
 import { getToday } from '@/utils/calendarDate';
 
+interface SigningCityCardProps {
+  signing: Signing;
+  /** Shows only the town's field, to leave room for notes. */
+  isCompact: boolean;
+}
+
 /** The values of the PDF's "Ort, Datum" line. */
-export function SigningCityCard({ form, saveCity, isSigning }: Signing): ReactElement {
+export function SigningCityCard({
+  signing: { form, saveCity, isSigning },
+  isCompact,
+}: SigningCityCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
-  const getFieldOptions = useFieldOptions();
+  const fieldOptions = useFieldOptions()('signingCity');
+
+  const cityField = (
+    <TextField
+      {...fieldOptions}
+      form={form}
+      name="signingCity"
+      isLabelVisible={!isCompact}
+      prefix={
+        isCompact && (
+          <AppText variant="captionStrong" isCompact aria-hidden>
+            {t('signature.cityPrefix')}
+          </AppText>
+        )
+      }
+      readOnly={isSigning}
+      onChangeText={saveCity}
+      returnKeyType="done"
+    />
+  );
+  if (isCompact) return cityField;
+
   return (
     <Card style={styles.card}>
-      <View style={layout.fill}>
-        <TextField
-          {...getFieldOptions('signingCity')}
-          form={form}
-          name="signingCity"
-          isLabelVisible
-          readOnly={isSigning}
-          onChangeText={saveCity}
-          returnKeyType="done"
-        />
-      </View>
+      <View style={layout.fill}>{cityField}</View>
       <View accessible style={fieldStyles.field}>
         <AppText variant="captionStrong">{t('fields.date')}</AppText>
         <View style={styles.date}>

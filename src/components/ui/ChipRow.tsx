@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
 import { layout } from '@/styles/layout';
-import { colors, spacing } from '@/styles/theme';
+import { colors, radii, spacing } from '@/styles/theme';
 
 import { Icon } from './Icon';
 
@@ -54,5 +54,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     pointerEvents: 'none',
   },
-  headerArrow: { backgroundColor: colors.header },
+  headerArrow: { borderBottomRightRadius: radii.input, backgroundColor: colors.header },
 });

@@ -1,5 +1,5 @@
 import { Portal } from '@gorhom/portal';
-import { type ReactElement, type ReactNode, useEffect, useId } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -10,11 +10,14 @@ import { useBackButton } from '@/hooks/ui/useBackButton';
 import { useBreakpoints } from '@/hooks/ui/useBreakpoints';
 import { useGuardedPress } from '@/hooks/ui/useGuardedPress';
 import { useSheetStore } from '@/stores/sheetStore';
+import { useVisibleToast } from '@/stores/toastStore';
 import { layout } from '@/styles/layout';
 import { ANIMATION_DURATION_MS, colors, radii, sizes, spacing } from '@/styles/theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+
+const TOAST_HEIGHT = 58;
 
 interface SheetProps {
   title: string;
@@ -36,6 +39,8 @@ export function Sheet({ title, isHeaderHidden, onClose, children }: SheetProps):
   const insets = useSafeAreaInsets();
   const id = useId();
   const { openIds, addSheet, removeSheet } = useSheetStore();
+  // Fixed while the sheet is open, so that its rows do not move when the toast disappears.
+  const [toastInset] = useState(useVisibleToast() ? TOAST_HEIGHT : 0);
   const pressBackdrop = useGuardedPress(onClose);
 
   useBackButton(onClose);
@@ -63,7 +68,7 @@ export function Sheet({ title, isHeaderHidden, onClose, children }: SheetProps):
           style={[
             styles.container,
             isWide && styles.dialogContainer,
-            { paddingTop: insets.top + spacing.sm },
+            { paddingTop: insets.top + spacing.sm + toastInset },
           ]}
         >
           <Pressable

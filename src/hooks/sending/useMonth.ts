@@ -32,7 +32,8 @@ export function useMonthSelection(revisions: MonthRevision[]): MonthSelection {
   const selectedRevisions = sendableRevisions.filter(
     (revision) => choiceById[revision.id] ?? !findDelivery(revision),
   );
-  const isAllSelected = selectedRevisions.length === sendableRevisions.length;
+  const isAllSelected =
+    selectedRevisions.length > 0 && selectedRevisions.length === sendableRevisions.length;
 
   function setChoice(chosenRevisions: Revision[], isSelected: boolean): void {
     setChoiceById((current) => ({

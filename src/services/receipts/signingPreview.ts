@@ -10,10 +10,11 @@ import { isVagueOccasion } from '@/utils/vagueOccasion';
 import { suggestSigningCity } from './signingCity';
 
 /** Something that endangers the deduction. No note prevents signing. */
-export type SigningNote =
-  | { type: 'vagueOccasion'; occasion: string }
-  | { type: 'hostOnBill' }
-  | { type: 'possibleDuplicate'; placeName: string };
+export interface SigningNote {
+  type: 'vagueOccasion' | 'hostOnBill' | 'possibleDuplicate';
+  /** The occasion, or the place of the other receipt. */
+  subject?: string;
+}
 
 export interface SigningPreview {
   receipt: Receipt;
@@ -23,9 +24,9 @@ export interface SigningPreview {
 
 function listNotes({ occasion, totalCents }: Receipt, duplicate: Receipt | null): SigningNote[] {
   return compact<SigningNote>([
-    isVagueOccasion(occasion) && { type: 'vagueOccasion', occasion },
+    isVagueOccasion(occasion) && { type: 'vagueOccasion', subject: occasion },
     (totalCents ?? 0) > SMALL_INVOICE_LIMIT_CENTS && { type: 'hostOnBill' },
-    duplicate && { type: 'possibleDuplicate', placeName: duplicate.placeName },
+    duplicate && { type: 'possibleDuplicate', subject: duplicate.placeName },
   ]);
 }
 

@@ -70,13 +70,13 @@ describe('the notes', () => {
   test.each([
     [{ totalText: '250' }, []],
     [{ totalText: '250,01' }, [{ type: 'hostOnBill' }]],
-    [{ occasion: 'Akquise' }, [{ type: 'vagueOccasion', occasion: 'Akquise' }]],
+    [{ occasion: 'Akquise' }, [{ type: 'vagueOccasion', subject: 'Akquise' }]],
   ])('for %j are %j', async (overrides, expectedNotes) => {
     expect((await previewReceipt(overrides)).notes).toEqual(expectedNotes);
   });
 
   test.each([
-    [{}, [{ type: 'possibleDuplicate', placeName: 'Kaito' }]],
+    [{}, [{ type: 'possibleDuplicate', subject: 'Kaito' }]],
     [{ totalText: '186,41' }, []],
     [{ mealDate: '2025-03-06' }, []],
   ])('beside a receipt that differs in %j are %j', async (overrides, expectedNotes) => {
