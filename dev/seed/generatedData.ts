@@ -1,4 +1,5 @@
 import { faker } from '@faker-js/faker/locale/de';
+import { startOfMonth } from 'date-fns/startOfMonth';
 import times from 'lodash/times';
 
 import { saveFavourite } from '@/database/favouriteRepository';
@@ -39,7 +40,9 @@ function generatePools(receiptCount: number): Pools {
 
 async function addSignedReceipt(sql: SqlConnection, pools: Pools): Promise<void> {
   const { date, helpers, number, string } = faker;
-  const draft = buildDraft(string.uuid(), date.past({ years: 8 }), SAMPLE_HOST);
+  // The newest month is complete, like one that is about to be sent.
+  const createdAt = date.past({ years: 8, refDate: startOfMonth(new Date()) });
+  const draft = buildDraft(string.uuid(), createdAt, SAMPLE_HOST);
   const place = helpers.arrayElement(pools.place);
   const values = {
     ...SAMPLE_HOST,

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import compact from 'lodash/compact';
 
 import type { FileStore } from '@/interfaces/storage';
 
@@ -27,9 +28,9 @@ export function deleteCacheDirectory(name: string): void {
   deleteIfExists(new Directory(Paths.cache, name));
 }
 
-/** Returns an empty file in a directory of its own. */
-export function createCacheFile(fileName: string): File {
-  const file = new File(Paths.cache, OWN_CACHE_DIRECTORY, randomUUID(), fileName);
+/** Returns an empty file. One with a given name gets a directory of its own. */
+export function createCacheFile(fileName: string | null): File {
+  const file = new File(Paths.cache, OWN_CACHE_DIRECTORY, ...compact([randomUUID(), fileName]));
   file.create({ intermediates: true });
   return file;
 }

@@ -14,7 +14,7 @@ function toFileSystemPath(uri: string): string {
 
 export const sqlSnapshots: SqlSnapshots = {
   async createSnapshot(sql) {
-    const { uri } = createCacheFile('snapshot.db');
+    const { uri } = createCacheFile(null);
     // backupDatabaseAsync would also copy the free pages, which hold deleted receipts.
     await sql.runAsync('VACUUM INTO ?', [toFileSystemPath(uri)]);
     return uri;

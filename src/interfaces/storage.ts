@@ -53,8 +53,8 @@ export interface FileStore {
   deletePath(path: string): Promise<void>;
   readBytes(uri: string): Promise<Uint8Array>;
   openFile(uri: string): Promise<ChunkReader>;
-  /** Several temporary files can have the same `fileName`. */
-  createTemporaryFile(fileName: string): Promise<ChunkWriter>;
+  /** Several can have the same `fileName`. It is `null` for a file that no user sees. */
+  createTemporaryFile(fileName: string | null): Promise<ChunkWriter>;
   /** Deletes the app's temporary files, and those that device libraries left in the cache. */
   deleteTemporaryFiles(): Promise<void>;
   getFreeBytes(): Promise<number>;

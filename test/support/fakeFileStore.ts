@@ -18,8 +18,8 @@ export function createFakeFileStore() {
     return [...files.keys()].filter((filePath) => `${filePath}/`.startsWith(`${path}/`));
   }
 
-  function addTemporaryFile(content, fileName = 'file') {
-    const uri = `file:///cache/${++temporaryFileCount}/${fileName}`;
+  function addTemporaryFile(content, fileName?) {
+    const uri = `file:///cache/${++temporaryFileCount}/${fileName ?? 'file'}`;
     temporaryFiles.set(uri, Buffer.from(content));
     return uri;
   }

@@ -33,13 +33,16 @@ export async function openSqlite(fileBytes?) {
   };
 }
 
+/** Resolves to the content of a compacted copy. Unlike `exportFile`, it leaves `sql` as it is. */
+export async function exportSnapshot(sql) {
+  const snapshot = await openSqlite();
+  await sql.runAsync('VACUUM INTO ?', [snapshot.databasePath]);
+  return snapshot.exportFile();
+}
+
 export function createSqlSnapshots(fileStore) {
   return {
-    async createSnapshot(sql) {
-      const snapshot = await openSqlite();
-      await sql.runAsync('VACUUM INTO ?', [snapshot.databasePath]);
-      return fileStore.addTemporaryFile(snapshot.exportFile());
-    },
+    createSnapshot: async (sql) => fileStore.addTemporaryFile(await exportSnapshot(sql)),
     openSnapshot: async (uri) => openSqlite(await fileStore.readBytes(uri)),
   };
 }

@@ -7,6 +7,7 @@ import { UploadNotice } from '@/components/sending/UploadNotice';
 import { CardCell } from '@/components/ui/CardCell';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { Notice } from '@/components/ui/Notice';
+import { DRAW_DISTANCE } from '@/components/ui/PagedList';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import type { MonthSelection } from '@/hooks/sending/useMonth';
 import { findDelivery, type MonthOverview } from '@/services/sending/monthOverview';
@@ -30,6 +31,7 @@ export function MonthList({
   return (
     <FlashList
       data={revisions}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={({ id }) => id}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={layout.scrollContent}

@@ -8,7 +8,7 @@ import { ListSkeleton } from './ListSkeleton';
 import { LoadError } from './LoadError';
 
 /** About two rows on each side of the viewport. A search renders each of them per keystroke. */
-const DRAW_DISTANCE = 160;
+export const DRAW_DISTANCE = 160;
 
 interface PagedListProps<Item> {
   query: PagedQuery<Item>;

@@ -42,7 +42,7 @@ export function writeArchive(
       const bytes = new TextEncoder().encode(JSON.stringify(value));
       await addFile(
         path,
-        await writeTemporaryFile(context.fileStore, path, (writeBytes) => writeBytes(bytes)),
+        await writeTemporaryFile(context.fileStore, null, (writeBytes) => writeBytes(bytes)),
       );
     }
 

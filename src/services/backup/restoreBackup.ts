@@ -54,7 +54,7 @@ async function stageArchive(
 
       await assertFreeSpace(fileStore, size);
       let blockSums: string[] = [];
-      const temporaryUri = await writeTemporaryFile(fileStore, 'staged', async (writeBytes) => {
+      const temporaryUri = await writeTemporaryFile(fileStore, null, async (writeBytes) => {
         blockSums = await readContent(writeBytes);
       });
       stagedFiles.push({ temporaryUri, path });

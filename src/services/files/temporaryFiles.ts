@@ -5,7 +5,7 @@ export type WriteBytes = ChunkWriter['writeBytes'];
 /** Resolves to the URI of a temporary file with what `writeContent` wrote. */
 export async function writeTemporaryFile(
   fileStore: FileStore,
-  fileName: string,
+  fileName: string | null,
   writeContent: (writeBytes: WriteBytes) => Promise<unknown>,
 ): Promise<string> {
   const writer = await fileStore.createTemporaryFile(fileName);

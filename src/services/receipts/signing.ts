@@ -128,7 +128,7 @@ export const signReceipt = withReceiptLock(
     const id = system.createUuid();
     const fileName = await database.read((sql) => chooseFileName(sql, content));
     const pdfUri = `${getReceiptDirectory(receiptId)}/${id}/${fileName}`;
-    const temporaryUri = await writeTemporaryFile(fileStore, fileName, (writeBytes) =>
+    const temporaryUri = await writeTemporaryFile(fileStore, null, (writeBytes) =>
       writeBytes(bytes),
     );
     await storeFiles(context, [{ temporaryUri, path: pdfUri }], async (sql) => {
