@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { linkDropbox } from '@/services/sending/dropboxAccount';
 import { changeSettings } from '@/services/settings';
 
-import { pressButtons, pressTab, renderApp } from '../support/renderApp';
+import { pressButtons, pressTab, renderApp, typeText } from '../support/renderApp';
 import {
   addSignedReceipt,
   createServices,
@@ -68,3 +68,21 @@ test('without an account, neither the folder nor the uploads are shown', async (
   expect(screen.getByText('Not linked')).toBeVisible();
   expect(screen.queryByText(/^(Folder|Pending uploads)$/)).toBeNull();
 });
+
+test.each([
+  [/^Default recipient/, 'Default recipient', 'belege@kanzlei', /Enter one e-mail address/],
+  [/^Folder/, 'Dropbox folder', 'Belege: 2027', /A folder name cannot contain/],
+])(
+  'an invalid value for %s gets a message and stays in its field',
+  async (rowName, label, text, expectedMessage) => {
+    await linkDropbox(services);
+    await renderSettings();
+    await pressButtons(rowName);
+    await typeText(label, text);
+
+    await pressButtons('Save');
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue(text)).toBeOnTheScreen();
+  },
+);

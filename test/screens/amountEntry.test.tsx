@@ -23,6 +23,25 @@ test('the amount paid gives the tip', async () => {
   expect(screen.getByLabelText('Tip')).toHaveDisplayValue('10.60');
 });
 
+test('the tip gives the amount paid', async () => {
+  await typeText('Tip', '20,-');
+
+  expect(screen.getByLabelText('Paid incl. tip')).toHaveDisplayValue('129.40');
+});
+
+test.each([
+  ['Bill total', 'The maximum is €99,999.99.', '100000'],
+  ['Occasion', 'Use at most 500 characters.', 'x'.repeat(501)],
+])(
+  '%s over its limit gets the message %p and is not truncated',
+  async (label, expectedMessage, text) => {
+    await enterText(label, text);
+
+    expect(screen.getByText(expectedMessage)).toBeVisible();
+    expect(screen.getByLabelText(label)).toHaveDisplayValue(text);
+  },
+);
+
 test('a round amount is stored as its tip', async () => {
   await pressButtons('Paid €120, 10% tip', 'Back');
 

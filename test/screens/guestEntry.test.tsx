@@ -67,6 +67,30 @@ test('the backdrop asks before it discards ticked favourites', async () => {
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
 
+describe('manual entry', () => {
+  async function addGuest(name, company) {
+    await pressButtons('Add manually');
+    await typeText('Name', name);
+    await typeText('Company', company);
+    await pressButtons('Done');
+  }
+
+  test.each([
+    ['a guest', ' gast 1', ''],
+    ['the host', 'Jonas Weber', 'WEBER CONSULTING'],
+  ])('refuses %s as a further guest', async (_description, name, company) => {
+    await addGuest(name, company);
+
+    expect(screen.getByText('This person is already on the receipt.')).toBeOnTheScreen();
+  });
+
+  test("accepts a guest's name with another company", async () => {
+    await addGuest('Gast 1', 'Helio AG');
+
+    expect(listGuestNames()).toHaveLength(4);
+  });
+});
+
 describe('a list that is pasted as the name', () => {
   beforeEach(() => pressButtons('Add manually'));
 

@@ -97,7 +97,7 @@ export function fireFieldEvent(label, eventName) {
 }
 
 export function typeText(label, text) {
-  return runStep(() => fireEvent.changeText(screen.getByLabelText(label), text));
+  return runStep(() => fireEvent.changeText(screen.getAllByLabelText(label).at(-1), text));
 }
 
 export async function drawStroke(
