@@ -1,6 +1,7 @@
 import {
   ParseSpeeds,
   PDFArray,
+  PDFBool,
   PDFDict,
   PDFDocument,
   PDFName,
@@ -16,9 +17,8 @@ export interface EmbeddedFile {
   bytes: Uint8Array;
 }
 
-const ACRO_FORM = PDFName.of('AcroForm');
-const FIELDS = PDFName.of('Fields');
-const LAYERS = PDFName.of('OCProperties');
+/** The catalog entries on which form values and the visibility of layers depend. */
+const PAGE_DEPENDENCIES = ['AcroForm', 'OCProperties'].map((name) => PDFName.of(name));
 
 export function loadPdf(bytes: Uint8Array): Promise<PDFDocument> {
   // The empty password opens a file that is encrypted only to restrict editing.
@@ -34,20 +34,18 @@ export function savePdf(pdf: PDFDocument): Promise<Uint8Array> {
   return pdf.save({ useObjectStreams: false, objectsPerTick: Infinity });
 }
 
-/** Viewers show the values of form fields only if the catalog lists the fields. */
-function mergeAcroForm(target: PDFDocument, acroForm: PDFDict): void {
-  const targetFields = target.catalog
-    .lookupMaybe(ACRO_FORM, PDFDict)
-    ?.lookupMaybe(FIELDS, PDFArray);
-  if (targetFields) {
-    acroForm
-      .lookupMaybe(FIELDS, PDFArray)
-      ?.asArray()
-      .forEach((field) => targetFields.push(field));
-  } else {
-    // Some viewers would show an XFA form in place of all pages.
-    acroForm.delete(PDFName.of('XFA'));
-    target.catalog.set(ACRO_FORM, target.context.register(acroForm));
+/** Joins arrays and dictionaries. Of two other values it keeps the first, unless one is `true`. */
+function mergeDictionaries(target: PDFDict, source: PDFDict): void {
+  for (const [key, value] of source.entries()) {
+    const [targetValue, sourceValue] = [target.lookup(key), source.lookup(key)];
+    if (targetValue instanceof PDFArray && sourceValue instanceof PDFArray) {
+      sourceValue.asArray().forEach((element) => targetValue.push(element));
+    } else if (targetValue instanceof PDFDict && sourceValue instanceof PDFDict) {
+      // A dictionary with a type is an object, such as a font, and not a collection.
+      if (!targetValue.has(PDFName.Type)) mergeDictionaries(targetValue, sourceValue);
+    } else if (!targetValue || sourceValue === PDFBool.True) {
+      target.set(key, value);
+    }
   }
 }
 
@@ -59,10 +57,14 @@ export function appendPages(target: PDFDocument, source: PDFDocument): void {
     target.addPage(PDFPage.of(target.context.lookup(pageRef) as PDFPageLeaf, pageRef, target));
   }
 
-  const acroForm = source.catalog.lookupMaybe(ACRO_FORM, PDFDict);
-  if (acroForm) mergeAcroForm(target, copier.copy(acroForm));
-  const layers = source.catalog.get(LAYERS);
-  if (layers && !target.catalog.has(LAYERS)) target.catalog.set(LAYERS, copier.copy(layers));
+  const dependencies = target.context.obj({});
+  for (const key of PAGE_DEPENDENCIES) {
+    const dictionary = source.catalog.lookupMaybe(key, PDFDict);
+    // Some viewers would show an XFA form in place of all pages.
+    dictionary?.delete(PDFName.of('XFA'));
+    if (dictionary) dependencies.set(key, copier.copy(dictionary));
+  }
+  mergeDictionaries(target.catalog, dependencies);
 }
 
 /** `files` are sorted by name. They are stored as they are: `attach` would compress them, slowly. */

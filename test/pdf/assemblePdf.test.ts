@@ -1,4 +1,4 @@
-import { degrees } from '@cantoo/pdf-lib';
+import { degrees, PDFBool, PDFName } from '@cantoo/pdf-lib';
 
 import { assemblePdf } from '@/pdf/assemblePdf';
 import { loadPdf } from '@/pdf/pdfDocuments';
@@ -58,6 +58,15 @@ test('the form values of two PDF bills are kept', async () => {
       .getFields()
       .map((field) => field.getText()),
   ).toEqual(['186,40', '13,60']);
+});
+
+test('a second PDF bill keeps its request that the viewer draws its form values', async () => {
+  const key = PDFName.of('NeedAppearances');
+  const secondBill = await buildPdf(1, (pdf) => pdf.getForm().acroForm.dict.set(key, PDFBool.True));
+
+  const pdf = await assembleWithBills(await buildFormBill('total', '186,40'), secondBill);
+
+  expect(pdf.getForm().acroForm.dict.get(key)).toBe(PDFBool.True);
 });
 
 test('each PDF bill is embedded byte for byte', async () => {
