@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { TextInput } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 
 import { WHOLE_PICTURE } from '@/utils/pictureEdit';
 
@@ -85,6 +85,17 @@ test('Rotate applies to the stored photo', async () => {
   await pressButtons('Take photo', 'Rotate', 'Rotate', 'Use photo');
 
   expect(listFileContents()).toEqual(['camera 180°']);
+});
+
+test('only Android may scale down the previewed photo, as it cannot draw a huge bitmap', async () => {
+  await openCamera();
+
+  await pressButtons('Take photo');
+
+  expect(screen.getByLabelText('Bill photo')).toHaveProp(
+    'allowDownscaling',
+    Platform.OS === 'android',
+  );
 });
 
 test('Retake returns to the viewfinder and stores nothing', async () => {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Notice } from '@/components/ui/Notice';
 import { usePictureSize } from '@/hooks/bill/useBillPages';
@@ -17,6 +17,12 @@ interface EditedPictureProps extends Photo {
   /** Renders the picture, which has `size`, with what surrounds or covers it. */
   children: (picture: ReactElement, size: Size) => ReactElement;
 }
+
+/**
+ * Zooming needs the full resolution. iOS would scale down to the view. With contentFit="fill",
+ * Android scales down only a bitmap that is too large to draw.
+ */
+const ALLOWS_DOWNSCALING = Platform.OS === 'android';
 
 /** Shows the result of `edit` as large as its parent allows, without changing the file. */
 export function EditedPicture({
@@ -42,7 +48,7 @@ export function EditedPicture({
         <PagePicture
           source={uri}
           contentFit="fill"
-          allowDownscaling={false}
+          allowDownscaling={ALLOWS_DOWNSCALING}
           style={{ position: 'absolute', left, top, width, height, transform }}
         />
       </View>,
