@@ -7,7 +7,8 @@ export { expect };
 
 export const uncheckedTest = baseTest.extend<{ app: AppDriver; device: DeviceDriver }>({
   app: ({ page }, provide) => provide(new AppDriver(page)),
-  device: async ({ page }, provide) => provide(await DeviceDriver.attachTo(page)),
+  // Automatic, because it must be attached before a hook opens the app.
+  device: [async ({ page }, provide) => provide(await DeviceDriver.attachTo(page)), { auto: true }],
 });
 
 /** Fails if the page logs an error or throws. */

@@ -10,7 +10,7 @@ import {
 } from '../support/photos';
 
 // The sample receipt has one photo, so an added page is the third of the PDF.
-test.beforeEach(({ app, device: _device }) => app.openCompleteReceipt());
+test.beforeEach(({ app }) => app.openCompleteReceipt());
 
 test('pictures are printed upright and unmirrored in every EXIF orientation', async ({
   app,

@@ -60,7 +60,7 @@ async function migrateSchema(
   if (formatVersion === migrations.length) return;
 
   await runTransaction(sql, async () => {
-    for (const migrate of migrations.slice(formatVersion)) await migrate(sql, fileStore);
+    for (const runMigration of migrations.slice(formatVersion)) await runMigration(sql, fileStore);
     await sql.execAsync(`PRAGMA user_version = ${migrations.length}`);
   });
 }

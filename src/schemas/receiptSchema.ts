@@ -79,14 +79,17 @@ export const receiptSchema = fieldsSchema.superRefine((entry, context) => {
   }
 });
 
-function isBillComplete(pageStates: PageState[]): boolean {
-  return pageStates.length > 0 && pageStates.every((state) => state === 'ready');
+export function listFailingBillFields(pageStates: PageState[]): CheckedField[] {
+  const isComplete = pageStates.length > 0 && pageStates.every((state) => state === 'ready');
+  return isComplete ? [] : ['bill'];
+}
+
+export function listFailingEntryFields(entry: ReceiptEntry): CheckedField[] {
+  const issues = receiptSchema.safeParse(entry).error?.issues ?? [];
+  return CHECKED_FIELDS.filter((field) => issues.some(({ path }) => path[0] === field));
 }
 
 /** The completeness check. */
 export function listFailingFields(entry: ReceiptEntry, pageStates: PageState[]): CheckedField[] {
-  const issues = receiptSchema.safeParse(entry).error?.issues ?? [];
-  return CHECKED_FIELDS.filter((field) =>
-    field === 'bill' ? !isBillComplete(pageStates) : issues.some(({ path }) => path[0] === field),
-  );
+  return [...listFailingBillFields(pageStates), ...listFailingEntryFields(entry)];
 }

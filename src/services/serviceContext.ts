@@ -25,19 +25,3 @@ export interface UploadQueue {
 export interface Services extends ServiceContext {
   uploadQueue: UploadQueue;
 }
-
-type UseCase<Parameters extends unknown[], Result> = (
-  context: ServiceContext,
-  ...parameters: Parameters
-) => Promise<Result>;
-
-/**
- * Wraps a use case that changes a receipt's content or files, so that such use cases take effect in
- * the order in which they were started. The lock is not reentrant: one must not call another.
- */
-export function withReceiptLock<Parameters extends unknown[], Result>(
-  useCase: UseCase<Parameters, Result>,
-): UseCase<Parameters, Result> {
-  return (context, ...parameters) =>
-    context.receiptMutex.runExclusive(() => useCase(context, ...parameters));
-}

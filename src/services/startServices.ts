@@ -13,9 +13,10 @@ import { deleteUnreferencedFiles } from './files/storedFiles';
 import { discardUntouchedDraft } from './receipts/drafts';
 import { deleteOrphanedToken } from './sending/dropboxAccount';
 import { createUploadQueue } from './sending/uploadQueue';
-import { type ServiceContext, type Services, withReceiptLock } from './serviceContext';
+import type { ServiceContext, Services } from './serviceContext';
+import { withReceiptLock } from './withReceiptLock';
 
-const deleteLeftovers = withReceiptLock(async (context): Promise<void> => {
+const deleteStaleData = withReceiptLock(async (context): Promise<void> => {
   await context.database.write(async (sql) => {
     await deleteRemovedPages(sql);
     for (const receiptId of await listDraftIdsWithoutPlace(sql))
@@ -31,7 +32,7 @@ async function recoverPreviousRun(context: ServiceContext): Promise<void> {
   // First, because the later steps would delete the pictures' temporary files and their draft.
   await recoverPickedPictures(context).catch(reportError);
   await context.fileStore.deleteTemporaryFiles().catch(reportError);
-  await deleteLeftovers(context).catch(reportError);
+  await deleteStaleData(context).catch(reportError);
   await resumePreparations(context, interruptedPages).catch(reportError);
   await deleteOrphanedToken(context).catch(reportError);
 }

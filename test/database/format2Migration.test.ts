@@ -23,7 +23,7 @@ async function createAdapters(fixtureName) {
 }
 
 test.each(FAULT_KINDS)('format version 1 stays intact when %s', async (_description, isFailing) => {
-  async function migrate(shouldFail) {
+  async function runMigration(shouldFail) {
     const adapters = await createAdapters('format-1');
     const stepCount = await runWithFaults(
       adapters,
@@ -35,11 +35,11 @@ test.each(FAULT_KINDS)('format version 1 stays intact when %s', async (_descript
       isUnchanged: readFileSync('test/fixtures/format-1.sqlite').equals(adapters.sql.exportFile()),
     };
   }
-  const reference = await migrate(() => false);
+  const reference = await runMigration(() => false);
   expect(reference.isUnchanged).toBe(false);
 
   for (let faultIndex = 0; faultIndex < reference.stepCount; faultIndex++) {
-    const { isUnchanged } = await migrate((stepIndex) => isFailing(stepIndex, faultIndex));
+    const { isUnchanged } = await runMigration((stepIndex) => isFailing(stepIndex, faultIndex));
     // Only the last step, which enables foreign keys, comes after the commit.
     expect(isUnchanged).toBe(faultIndex < reference.stepCount - 1);
   }

@@ -13,32 +13,35 @@ import { useBillPages } from '@/hooks/bill/useBillPages';
 import { type CheckOptions, useCheckAndSign } from '@/hooks/editor/useCheckAndSign';
 import { useEditorParams } from '@/hooks/editor/useEditorParams';
 import { useReceiptFormContext } from '@/hooks/editor/useReceiptForm';
-import type { PageState } from '@/interfaces/bill';
-import type { ReceiptEntry } from '@/interfaces/models';
-import { listFailingFields } from '@/schemas/receiptSchema';
+import {
+  type CheckedField,
+  listFailingBillFields,
+  listFailingEntryFields,
+} from '@/schemas/receiptSchema';
 import { useWasFocusedLast } from '@/stores/lastFocusedFieldStore';
 import { layout } from '@/styles/layout';
 import { colors, radii, spacing } from '@/styles/theme';
 
 import { SECTION_BY_FIELD, SECTIONS } from './sections';
 
-function countDoneSections(entry: ReceiptEntry, pageStates: PageState[]): number {
-  const failingSections = uniq(
-    listFailingFields(entry, pageStates).map((field) => SECTION_BY_FIELD[field]),
-  );
+function countDoneSections(failingFields: CheckedField[]): number {
+  const failingSections = uniq(failingFields.map((field) => SECTION_BY_FIELD[field]));
   return SECTIONS.length - failingSections.length;
 }
 
 export function EditorFooter(checkOptions: CheckOptions): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { control, getValues } = useReceiptFormContext();
+  const { control } = useReceiptFormContext();
   const check = useCheckAndSign(checkOptions);
   const pageStates =
     useBillPages(useEditorParams().receiptId).data?.map(({ state }) => state) ?? [];
   // Renders again only when the set of failing fields changes, and not on every keystroke.
-  useWatch({ control, compute: (entry) => listFailingFields(entry, []) });
-  const doneCount = countDoneSections(getValues(), pageStates);
+  const failingEntryFields = useWatch({ control, compute: listFailingEntryFields });
+  const doneCount = countDoneSections([
+    ...listFailingBillFields(pageStates),
+    ...failingEntryFields,
+  ]);
   const isWaiting = check.isPending && pageStates.includes('preparing');
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   // The other fields need the space above the keyboard for their suggestions.

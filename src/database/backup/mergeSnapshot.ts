@@ -26,7 +26,7 @@ const FILL_EMPTY_SETTINGS = `
   FROM snapshot.settings AS other`;
 
 /** Returns the snapshot's receipts that are missing, have more revisions, or changed later. */
-function listAdoptedReceipts(sql: SqlConnection): Promise<{ id: string; isMissing: number }[]> {
+function listNewerReceipts(sql: SqlConnection): Promise<{ id: string; isMissing: number }[]> {
   return sql.getAllAsync(
     `SELECT other.id, own.id IS NULL AS isMissing
      FROM snapshot.receipts AS other LEFT JOIN main.receipts AS own ON own.id = other.id
@@ -37,17 +37,17 @@ function listAdoptedReceipts(sql: SqlConnection): Promise<{ id: string; isMissin
 }
 
 /** Replaces what is mutable: the receipt's row, its pages and its used values. */
-async function adoptReceipts(sql: SqlConnection, receiptIds: string[]): Promise<void> {
+async function upsertReceipts(sql: SqlConnection, receiptIds: string[]): Promise<void> {
   const columns = await sql.getAllAsync<{ name: string }>('PRAGMA main.table_info(receipts)', []);
-  const isAdopted = `receiptId ${IN_JSON_ARRAY}`;
+  const receiptCondition = `receiptId ${IN_JSON_ARRAY}`;
   const statements = [
     `INSERT INTO receipts SELECT * FROM snapshot.receipts WHERE id ${IN_JSON_ARRAY}
      ${buildUpsertClause(columns.map(({ name }) => name))}`,
-    `INSERT OR IGNORE INTO unreferencedPaths SELECT path FROM billPages WHERE ${isAdopted}`,
-    `DELETE FROM billPages WHERE ${isAdopted}`,
-    `INSERT INTO billPages SELECT * FROM snapshot.billPages WHERE ${isAdopted}`,
-    `DELETE FROM usedValues WHERE ${isAdopted}`,
-    `INSERT INTO usedValues SELECT * FROM snapshot.usedValues WHERE ${isAdopted}`,
+    `INSERT OR IGNORE INTO unreferencedPaths SELECT path FROM billPages WHERE ${receiptCondition}`,
+    `DELETE FROM billPages WHERE ${receiptCondition}`,
+    `INSERT INTO billPages SELECT * FROM snapshot.billPages WHERE ${receiptCondition}`,
+    `DELETE FROM usedValues WHERE ${receiptCondition}`,
+    `INSERT INTO usedValues SELECT * FROM snapshot.usedValues WHERE ${receiptCondition}`,
   ];
   for (const statement of statements) await sql.runAsync(statement, [JSON.stringify(receiptIds)]);
 }
@@ -60,10 +60,10 @@ async function addMissingRows(sql: SqlConnection, table: string): Promise<number
 
 /** Merges the database that is attached as `snapshot`. Both have the current format. */
 export async function mergeSnapshot(sql: SqlConnection): Promise<MergeCounts> {
-  const adoptedReceipts = await listAdoptedReceipts(sql);
-  await adoptReceipts(
+  const newerReceipts = await listNewerReceipts(sql);
+  await upsertReceipts(
     sql,
-    adoptedReceipts.map(({ id }) => id),
+    newerReceipts.map(({ id }) => id),
   );
   await addMissingRows(sql, 'revisions');
   await sql.execAsync('INSERT OR IGNORE INTO backedUpRevisions SELECT id FROM snapshot.revisions');
@@ -72,8 +72,8 @@ export async function mergeSnapshot(sql: SqlConnection): Promise<MergeCounts> {
   const addedFavouriteCount = await addMissingRows(sql, 'favourites');
   await sql.execAsync(FILL_EMPTY_SETTINGS);
 
-  const addedReceiptCount = sumBy(adoptedReceipts, 'isMissing');
-  const updatedReceiptCount = adoptedReceipts.length - addedReceiptCount;
+  const addedReceiptCount = sumBy(newerReceipts, 'isMissing');
+  const updatedReceiptCount = newerReceipts.length - addedReceiptCount;
   return { addedReceiptCount, updatedReceiptCount, addedDispatchCount, addedFavouriteCount };
 }
 

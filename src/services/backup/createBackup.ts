@@ -10,7 +10,8 @@ import { updateSettings } from '@/database/settingsRepository';
 import type { Backup } from '@/interfaces/backup';
 import { waitForPages } from '@/services/bill/pages';
 import { checkStoredFile } from '@/services/files/storedFiles';
-import { type ServiceContext, withReceiptLock } from '@/services/serviceContext';
+import type { ServiceContext } from '@/services/serviceContext';
+import { withReceiptLock } from '@/services/withReceiptLock';
 import { createYielder } from '@/utils/createYielder';
 
 import { type ArchivedFile, SNAPSHOT_PATH, verifyArchive, writeArchive } from './archiveFormat';

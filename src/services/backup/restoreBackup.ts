@@ -18,7 +18,8 @@ import {
 } from '@/services/files/storedFiles';
 import { writeTemporaryFile } from '@/services/files/temporaryFiles';
 import { updateReceipt } from '@/services/receipts/updateReceipt';
-import { type ServiceContext, withReceiptLock } from '@/services/serviceContext';
+import type { ServiceContext } from '@/services/serviceContext';
+import { withReceiptLock } from '@/services/withReceiptLock';
 
 import { SNAPSHOT_PATH, verifyArchive } from './archiveFormat';
 import { assertFreeSpace } from './assertFreeSpace';

@@ -12,8 +12,9 @@ import { findPdfRefusal } from '@/pdf/findPdfRefusal';
 import { storeFiles } from '@/services/files/storedFiles';
 import { getFileSize } from '@/services/files/temporaryFiles';
 import { updateDraft } from '@/services/receipts/updateReceipt';
-import { type ServiceContext, withReceiptLock } from '@/services/serviceContext';
+import type { ServiceContext } from '@/services/serviceContext';
 import { changeSettings } from '@/services/settings';
+import { withReceiptLock } from '@/services/withReceiptLock';
 import { isJpeg, isTruncatedJpeg } from '@/utils/jpeg';
 import { NO_EDIT } from '@/utils/pictureEdit';
 import { cleanText } from '@/utils/text';
@@ -102,11 +103,11 @@ async function inspectPdf(
 }
 
 /** Adds the usable files, and resolves to the reasons for refusing the others. */
-function addFiles<File>(
+function addFiles<FileType>(
   context: ServiceContext,
   receiptId: string,
-  files: File[],
-  inspectFile: (fileStore: FileStore, file: File) => Promise<NewPage | PageRefusal>,
+  files: FileType[],
+  inspectFile: (fileStore: FileStore, file: FileType) => Promise<NewPage | PageRefusal>,
 ): Promise<PageRefusal[]> {
   return context.billMutex.runExclusive(async () => {
     const newPages: NewPage[] = [];

@@ -6,7 +6,8 @@ import { buildSlug } from '@/pdf/buildPdfFileName';
 import { checkStoredFile } from '@/services/files/storedFiles';
 import { copyToTemporaryFile } from '@/services/files/temporaryFiles';
 import { updateDraft } from '@/services/receipts/updateReceipt';
-import { type ServiceContext, withReceiptLock } from '@/services/serviceContext';
+import type { ServiceContext } from '@/services/serviceContext';
+import { withReceiptLock } from '@/services/withReceiptLock';
 
 async function checkPage(fileStore: FileStore, page: BillPage): Promise<CheckedBillPage> {
   if (page.state === 'preparing') return { ...page, uri: null };

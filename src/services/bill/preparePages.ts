@@ -6,7 +6,8 @@ import type { BillPage, PictureEdit } from '@/interfaces/bill';
 import type { PreparedPicture } from '@/interfaces/capture';
 import type { System } from '@/interfaces/system';
 import { checkStoredFile, deleteUnreferencedFiles, storeFiles } from '@/services/files/storedFiles';
-import { type ServiceContext, withReceiptLock } from '@/services/serviceContext';
+import type { ServiceContext } from '@/services/serviceContext';
+import { withReceiptLock } from '@/services/withReceiptLock';
 import { getReceiptDirectory } from '@/utils/receiptPaths';
 
 import { updatePage } from './pages';

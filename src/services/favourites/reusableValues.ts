@@ -33,7 +33,7 @@ async function saveToggledFavourites(
   system: System,
   receipt: Receipt,
 ): Promise<FavouriteToggles> {
-  async function trySave(input: FavouriteInput): Promise<boolean> {
+  async function saveValidFavourite(input: FavouriteInput): Promise<boolean> {
     const isValid = favouriteSchemas[input.kind].safeParse(input).success;
     if (isValid) await saveFavourite(sql, buildFavourite(system, input));
     return isValid;
@@ -41,11 +41,11 @@ async function saveToggledFavourites(
 
   const { place, occasion, guestIds } = receipt.favouriteToggles;
   for (const guest of receipt.guests) {
-    if (guestIds.includes(guest.id)) await trySave(toPersonInput(guest));
+    if (guestIds.includes(guest.id)) await saveValidFavourite(toPersonInput(guest));
   }
   return {
-    place: place && !(await trySave(toPlaceInput(receipt))),
-    occasion: occasion && !(await trySave(toOccasionInput(receipt))),
+    place: place && !(await saveValidFavourite(toPlaceInput(receipt))),
+    occasion: occasion && !(await saveValidFavourite(toOccasionInput(receipt))),
     guestIds: [],
   };
 }

@@ -4,7 +4,7 @@ import uniq from 'lodash/uniq';
 
 import { listReceiptIdsWithinQuota } from '@/database/recordedFileRepository';
 import type { FileStore } from '@/interfaces/storage';
-import { withReceiptLock } from '@/services/serviceContext';
+import { withReceiptLock } from '@/services/withReceiptLock';
 import {
   getReceiptDirectory,
   parseReceiptId,

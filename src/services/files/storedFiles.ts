@@ -60,10 +60,13 @@ async function importFile(fileStore: FileStore, { temporaryUri, path }: NewFile)
  * unreferenced in between, so that a failure or a crash leaves no orphaned file. The caller holds
  * the receipt lock.
  */
-export async function storeFiles<File extends NewFile, Result>(
+export async function storeFiles<FileType extends NewFile, Result>(
   { database, fileStore }: ServiceContext,
-  files: File[],
-  saveReferences: (sql: SqlConnection, storedFiles: (File & { size: number })[]) => Promise<Result>,
+  files: FileType[],
+  saveReferences: (
+    sql: SqlConnection,
+    storedFiles: (FileType & { size: number })[],
+  ) => Promise<Result>,
 ): Promise<Result> {
   await database.write((sql) =>
     addUnreferencedPaths(
@@ -73,7 +76,7 @@ export async function storeFiles<File extends NewFile, Result>(
   );
 
   const yieldToUi = createYielder();
-  const storedFiles: (File & { size: number })[] = [];
+  const storedFiles: (FileType & { size: number })[] = [];
   for (const file of files) {
     storedFiles.push({ ...file, size: await importFile(fileStore, file) });
     await yieldToUi();

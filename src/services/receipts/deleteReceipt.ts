@@ -1,7 +1,7 @@
 import { deleteReceiptRows } from '@/database/receiptRepository';
 import { addUnreferencedPaths } from '@/database/unreferencedPathRepository';
 import { deleteUnreferencedFiles } from '@/services/files/storedFiles';
-import { withReceiptLock } from '@/services/serviceContext';
+import { withReceiptLock } from '@/services/withReceiptLock';
 import { getReceiptDirectory } from '@/utils/receiptPaths';
 
 /** Deletes the receipt with its revisions, dispatches and files, and any cached copy of them. */

@@ -12,7 +12,7 @@ import type { Receipt, ReceiptEntry, Settings } from '@/interfaces/models';
 import type { SqlConnection } from '@/interfaces/storage';
 import { saveReusableValues } from '@/services/favourites/reusableValues';
 import { deleteUnreferencedFiles } from '@/services/files/storedFiles';
-import { withReceiptLock } from '@/services/serviceContext';
+import { withReceiptLock } from '@/services/withReceiptLock';
 import { cleanAddress } from '@/utils/address';
 import {
   getRecordedDate,

@@ -1,5 +1,5 @@
 import { cancelUploadsOfReplacedRevisions } from '@/database/uploadRepository';
-import { withReceiptLock } from '@/services/serviceContext';
+import { withReceiptLock } from '@/services/withReceiptLock';
 
 import { updateReceipt } from './updateReceipt';
 

@@ -2,7 +2,7 @@ import { subHours } from 'date-fns/subHours';
 
 import { updateSettings } from '@/database/settingsRepository';
 import type { Receipt } from '@/interfaces/models';
-import { withReceiptLock } from '@/services/serviceContext';
+import { withReceiptLock } from '@/services/withReceiptLock';
 import { extractCity } from '@/utils/address';
 import { getToday, toCalendarDate } from '@/utils/calendarDate';
 import { cleanText } from '@/utils/text';
