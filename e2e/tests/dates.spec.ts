@@ -17,6 +17,7 @@ test.describe('in New York', () => {
   test.use({ timezoneId: 'America/New_York' });
 
   test('1 January stays 1 January', async ({ app, page }) => {
+    await page.clock.setSystemTime('2027-03-15T12:00:00Z');
     await app.openNewReceipt();
     await app.pressButtons(/^Date/);
     await page.getByLabel('Calendar').fill('2025-01-01');

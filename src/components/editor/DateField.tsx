@@ -15,7 +15,7 @@ import { useFormat } from '@/hooks/ui/useFormat';
 import { useServices } from '@/providers/ServicesProvider';
 import { layout } from '@/styles/layout';
 import { spacing } from '@/styles/theme';
-import { getToday } from '@/utils/calendarDate';
+import { getToday, parseCalendarDate } from '@/utils/calendarDate';
 
 import { FieldAnchor } from './FieldAnchor';
 
@@ -42,7 +42,9 @@ export function DateField({ photoDate }: DateFieldProps): ReactElement {
   const isDateUntouched = date === getValues('dateEnteredOn');
 
   function selectDate(selectedDate: string): void {
-    setIsSheetOpen(false);
+    // The month wheel of iOS also selects a date, with the same day of the month.
+    if (parseCalendarDate(selectedDate).getDate() !== parseCalendarDate(date).getDate())
+      setIsSheetOpen(false);
     setValue('dateEnteredOn', getToday());
     onChange(selectedDate);
   }
