@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures';
+import { createOrientedPhoto } from '../support/photos';
 
 // A small tablet has one column when upright and two when it is rotated.
 const PORTRAIT = { width: 744, height: 1133 };
@@ -30,4 +31,15 @@ test('rotating keeps the signature strokes inside the pad', async ({ app, page }
 
   await expect(stroke).toHaveAttribute('d', pathData);
   await expect(stroke).toBeInViewport({ ratio: 0.99 });
+});
+
+test('the date stays within reach below ten pages on a low screen', async ({ app, page }) => {
+  await page.setViewportSize({ width: 960, height: 600 });
+  await app.openCompleteReceipt();
+  await app.addPages('library', Array(9).fill(await createOrientedPhoto(1)));
+
+  await app.getButton('View page 1').hover();
+  await page.mouse.wheel(0, 1_000);
+
+  await expect(app.getButton(/^Date/)).toBeInViewport({ ratio: 1 });
 });

@@ -47,7 +47,7 @@ export function BillSection(): ReactElement {
           )
         }
       />
-      <Card style={isWide && layout.fill}>
+      <Card style={isWide && layout.grow}>
         {isError && <LoadError onRetry={refetch} />}
         {isSuccess && !firstPage && <NoPages onSelect={openSource} />}
         {firstPage && isWide && <LargePage key={firstPage.id} page={firstPage} />}

@@ -26,7 +26,8 @@ export function LargePage({ page }: { page: CheckedBillPage }): ReactElement {
 
 const styles = StyleSheet.create({
   frame: {
-    flex: 1,
+    flexGrow: 1,
+    height: 200,
     borderRadius: radii.input,
     backgroundColor: colors.surfaceMuted,
     overflow: 'hidden',

@@ -52,7 +52,7 @@ export function PageGrid({ pages, onAddPage }: PageGridProps): ReactElement {
             style={[styles.tile, layout.centered, fieldStyles.dashedBox]}
           >
             <Icon name="add" size={24} />
-            <AppText variant="tile" isCentered isCompact>
+            <AppText variant="tile" isCentered isCompact style={styles.addLabel}>
               {t('bill.addPage')}
             </AppText>
           </Touchable>
@@ -68,7 +68,7 @@ export function PageGrid({ pages, onAddPage }: PageGridProps): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', margin: -spacing.xs },
-  cell: { width: '25%', maxWidth: 92, padding: spacing.xs },
+  cell: { width: '25%', maxWidth: 88, padding: spacing.xs },
   tile: { width: '100%', aspectRatio: 0.78, borderRadius: radii.input, overflow: 'hidden' },
   number: {
     position: 'absolute',
@@ -79,5 +79,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: colors.header,
   },
+  addLabel: { paddingHorizontal: 2 },
   limit: { flex: 1, padding: spacing.sm },
 });

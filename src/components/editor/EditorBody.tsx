@@ -1,5 +1,5 @@
 import { memo, type ReactElement, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -66,9 +66,14 @@ export const EditorBody = memo(function EditorBody({
       >
         {/* In its own column, the bill stays visible while the user copies from it. */}
         {isWide && (
-          <View style={styles.billColumn}>
+          <ScrollView
+            style={styles.billColumn}
+            contentContainerStyle={layout.grow}
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+          >
             <BillSection />
-          </View>
+          </ScrollView>
         )}
         <EditorScrollView ref={scrollViewRef} top={top}>
           <View ref={pageRef} style={[layout.page, styles.page]}>
@@ -98,6 +103,12 @@ export const EditorBody = memo(function EditorBody({
 const styles = StyleSheet.create({
   // The scroll view's page has its own horizontal padding.
   columns: { gap: spacing.sm, paddingRight: spacing.sm },
-  billColumn: { width: '42%', maxHeight: 780, paddingBottom: spacing.xl },
+  billColumn: {
+    flexGrow: 0,
+    flexShrink: 0,
+    width: '42%',
+    maxHeight: 760,
+    marginBottom: spacing.xl,
+  },
   page: { paddingBottom: spacing.xl },
 });
