@@ -516,7 +516,7 @@ export const de: Translation = {
     send: 'Senden',
     sendMonth: '{{month}} senden',
     totals: '{{signedCount}} unterschrieben · {{total}}',
-    unfilteredTotals: 'Ganzer Monat: {{signedCount}}\u00a0unterschrieben · {{total}}',
+    unfilteredTotals: 'Ganzer Monat: {{signedCount}}\u00a0unterschrieben\u00a0·\u00a0{{total}}',
     totalsWithTips: '{{signedCount}} unterschrieben · {{total}} +\u00a0{{tips}}\u00a0Trinkgeld',
     signedReceipts: 'Unterschrieben',
     selectAll: 'Alle auswählen',

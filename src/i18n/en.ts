@@ -497,7 +497,7 @@ export const en = {
     send: 'Send',
     sendMonth: 'Send {{month}}',
     totals: '{{signedCount}} signed · {{total}}',
-    unfilteredTotals: 'Whole month: {{signedCount}} signed · {{total}}',
+    unfilteredTotals: 'Whole month: {{signedCount}}\u00a0signed\u00a0·\u00a0{{total}}',
     totalsWithTips: '{{signedCount}} signed · {{total}} + {{tips}} tips',
     signedReceipts: 'Signed receipts',
     selectAll: 'Select all',

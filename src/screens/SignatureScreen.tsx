@@ -21,6 +21,7 @@ function SignatureContent({ receipt, signingCity, notes }: SigningPreview): Reac
   const { isShort, isWide } = useBreakpoints();
   const signing = useSignReceipt(receipt.id, signingCity);
   const hasNotes = notes.length > 0;
+  const hasOccasionNote = notes.some(({ type }) => type === 'vagueOccasion');
   const noteViews = <SigningNotes receiptId={receipt.id} notes={notes} />;
 
   return (
@@ -34,7 +35,7 @@ function SignatureContent({ receipt, signingCity, notes }: SigningPreview): Reac
           noteViews
         ) : (
           <Card style={styles.card}>
-            <MealSummary values={receipt} isOccasionHidden={hasNotes} />
+            <MealSummary values={receipt} isOccasionHidden={hasOccasionNote} />
             {noteViews}
           </Card>
         )}

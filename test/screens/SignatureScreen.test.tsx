@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createDeferred } from '../support/deferred';
+import { PHONE_SCREEN, setScreenSize } from '../support/platform';
 import {
   drawStroke,
   getButton,
@@ -15,6 +16,7 @@ let services;
 let receiptId;
 
 beforeEach(async () => {
+  setScreenSize(PHONE_SCREEN);
   ({ services, receiptId } = await renderReceipt());
   await pressButtons('Check & sign');
 });
@@ -95,4 +97,14 @@ test('the note about a vague occasion leads to its field', async () => {
   await pressButtons('Check & sign', 'Edit');
 
   expect(screen.getByLabelText('Occasion')).toBeVisible();
+});
+
+test('the occasion is shown beside a note about the amount', async () => {
+  await pressButtons('Back');
+  await typeText('Bill total', '300');
+
+  await pressButtons('Check & sign');
+
+  expect(screen.getByText('1 note before you sign')).toBeOnTheScreen();
+  expect(screen.getByText('Abstimmung Rahmenvertrag')).toBeOnTheScreen();
 });

@@ -1,4 +1,3 @@
-import compact from 'lodash/compact';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -21,13 +20,26 @@ interface MealSummaryProps {
   isOccasionHidden?: boolean;
 }
 
-function SummaryLine({ icon, text }: { icon: IconName; text: string }): ReactElement {
+interface SummaryLineProps {
+  icon: IconName;
+  text: string;
+  detail?: string;
+}
+
+function SummaryLine({ icon, text, detail }: SummaryLineProps): ReactElement {
   return (
     <View style={styles.line}>
       <Icon name={icon} color="mutedText" />
-      <AppText numberOfLines={3} style={layout.fill}>
-        {text}
-      </AppText>
+      <View style={styles.texts}>
+        <AppText numberOfLines={3} style={styles.text}>
+          {text}
+        </AppText>
+        {detail !== undefined && (
+          <AppText color="mutedText" style={styles.text}>
+            {detail}
+          </AppText>
+        )}
+      </View>
     </View>
   );
 }
@@ -40,10 +52,6 @@ export function MealSummary({
   const { t } = useTranslation();
   const { formatCents, formatDate, language } = useFormat();
   const { placeName, mealDate, occasion, totalCents, tipCents } = values;
-  const dateAndTip = compact([
-    formatDate(mealDate, 'weekdayDate'),
-    tipCents && t('receipts.includedTip', { tip: formatCents(tipCents) }),
-  ]);
 
   return (
     <View style={styles.summary}>
@@ -53,7 +61,11 @@ export function MealSummary({
         </AppText>
         <AppText variant="section">{formatCents((totalCents ?? 0) + (tipCents ?? 0))}</AppText>
       </View>
-      <SummaryLine icon="calendar-outline" text={dateAndTip.join(' · ')} />
+      <SummaryLine
+        icon="calendar-outline"
+        text={formatDate(mealDate, 'weekdayDate')}
+        detail={tipCents ? t('receipts.includedTip', { tip: formatCents(tipCents) }) : undefined}
+      />
       {foreignAmount && (
         <SummaryLine
           icon="swap-horizontal"
@@ -72,4 +84,6 @@ export function MealSummary({
 const styles = StyleSheet.create({
   summary: { gap: 6 },
   line: { flexDirection: 'row', gap: spacing.sm },
+  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  text: { flexShrink: 1 },
 });

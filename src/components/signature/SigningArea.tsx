@@ -79,6 +79,6 @@ export function SigningArea({ signerName, signing, children }: SigningAreaProps)
 const styles = StyleSheet.create({
   // The margin keeps the pad clear of Android's edge back gesture, which apps cannot turn off.
   page: { flex: 1, gap: spacing.md, paddingHorizontal: spacing.xxl, paddingVertical: spacing.md },
-  details: { flexGrow: 0, borderRadius: radii.card },
+  details: { flexGrow: 0, borderRadius: radii.input },
   buttons: { paddingHorizontal: spacing.sm },
 });

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
 import { layout } from '@/styles/layout';
-import { colors, radii, spacing } from '@/styles/theme';
+import { spacing } from '@/styles/theme';
 
 import { Icon } from './Icon';
 
@@ -34,7 +34,7 @@ export function ChipRow({ isOnHeader, children }: ChipRowProps): ReactElement {
         {children}
       </ScrollView>
       {hasMore && (
-        <View style={[layout.centered, styles.arrow, isOnHeader && styles.headerArrow]}>
+        <View style={[layout.centered, styles.arrow]}>
           <Icon name="chevron-forward" size={18} color={isOnHeader ? 'headerText' : 'mutedText'} />
         </View>
       )}
@@ -43,16 +43,7 @@ export function ChipRow({ isOnHeader, children }: ChipRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  viewport: { marginHorizontal: -spacing.lg },
+  viewport: { flexDirection: 'row', marginHorizontal: -spacing.lg },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  arrow: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    bottom: 0,
-    width: spacing.xxl,
-    backgroundColor: colors.surface,
-    pointerEvents: 'none',
-  },
-  headerArrow: { borderBottomRightRadius: radii.input, backgroundColor: colors.header },
+  arrow: { width: spacing.xxl },
 });
