@@ -31,7 +31,10 @@ async function readPage(page, operators) {
 /** Lengths are in points. An image has `width`, `height` and its RGB bytes as `data`. */
 export async function readPdf(bytes) {
   const { getDocument, OPS } = await import('pdfjs-dist/legacy/build/pdf.mjs');
-  const document = await getDocument({ data: new Uint8Array(bytes) }).promise;
+  const document = await getDocument({
+    data: new Uint8Array(bytes),
+    standardFontDataUrl: 'node_modules/pdfjs-dist/standard_fonts/',
+  }).promise;
   const pages = [];
   for (let pageNumber = 1; pageNumber <= document.numPages; pageNumber++) {
     pages.push(await readPage(await document.getPage(pageNumber), OPS));
