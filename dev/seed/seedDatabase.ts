@@ -1,6 +1,7 @@
-import { getSettings, updateSettings } from '@/database/settingsRepository';
+import { getSettings } from '@/database/settingsRepository';
 import type { Adapters } from '@/interfaces/adapters';
 import type { SqlConnection } from '@/interfaces/storage';
+import { changeSettings } from '@/services/settings';
 import { startServices } from '@/services/startServices';
 
 import { BUSY_MONTH_MEALS, SAMPLE_HOST, SAMPLE_MEALS, seedSampleData } from './sampleData';
@@ -13,9 +14,7 @@ export async function seedDatabase(adapters: Adapters, seedName: string): Promis
   const context = await startServices({ ...adapters, openSqlConnection: async () => connection });
   if ((await context.database.read(getSettings)).hostName) return connection;
 
-  await context.database.write((sql) =>
-    updateSettings(sql, { ...SAMPLE_HOST, defaultEmail: 'belege@kanzlei.example' }),
-  );
+  await changeSettings(context, { ...SAMPLE_HOST, defaultEmail: 'belege@kanzlei.example' });
   const receiptCount = RECEIPT_COUNT_BY_SEED[seedName];
   if (receiptCount) {
     // Imported on demand, so that the generator is not part of the measured start-up.

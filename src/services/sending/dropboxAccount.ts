@@ -1,6 +1,7 @@
-import { getSettings, updateSettings } from '@/database/settingsRepository';
+import { getSettings } from '@/database/settingsRepository';
 import type { LinkResult } from '@/interfaces/dropbox';
 import type { ServiceContext, Services } from '@/services/serviceContext';
+import { changeSettings } from '@/services/settings';
 
 /** `expired`: an account was linked, but Dropbox refuses its token or the token is lost. */
 export type DropboxStatus = 'unavailable' | 'unlinked' | 'expired' | 'linked';
@@ -16,33 +17,26 @@ export async function getDropboxStatus({
 }
 
 /** Signs in and resumes the pending uploads. */
-export async function linkDropbox({
-  database,
-  dropbox,
-  uploadQueue,
-}: Services): Promise<LinkResult['outcome']> {
+export async function linkDropbox(services: Services): Promise<LinkResult['outcome']> {
+  const { dropbox, uploadQueue } = services;
   if (!dropbox) return 'failed';
   // Stops the queue, which would otherwise use the new token before its account is known.
-  await database.write((sql) => updateSettings(sql, { dropboxLinked: false }));
+  await changeSettings(services, { dropboxLinked: false });
   const result = await dropbox.linkAccount();
   if (result.outcome === 'linked') {
-    await database.write((sql) =>
-      updateSettings(sql, {
-        dropboxLinked: true,
-        dropboxAccountId: result.accountId,
-        dropboxAccountName: result.accountName,
-      }),
-    );
+    await changeSettings(services, {
+      dropboxLinked: true,
+      dropboxAccountId: result.accountId,
+      dropboxAccountName: result.accountName,
+    });
     void uploadQueue.processUploads();
   }
   return result.outcome;
 }
 
-export async function unlinkDropbox({ database, dropbox }: ServiceContext): Promise<void> {
-  await database.write((sql) =>
-    updateSettings(sql, { dropboxLinked: false, dropboxAccountName: '' }),
-  );
-  await dropbox?.unlinkAccount();
+export async function unlinkDropbox(context: ServiceContext): Promise<void> {
+  await changeSettings(context, { dropboxLinked: false, dropboxAccountName: '' });
+  await context.dropbox?.unlinkAccount();
 }
 
 /** The iOS keychain outlives the app, so a new installation can find an earlier one's token. */
