@@ -39,7 +39,7 @@ const IMPORT_ZONES = [
     from: toPaths(
       LAYERS.flat().filter((directory) => ![...LAYERS.at(-1), 'pdf'].includes(directory)),
     ),
-    message: 'Adapters import only the lowest layer and the page layout.',
+    message: 'Adapters import only the lowest layer and src/pdf.',
   },
   {
     target: ['./src', './index.tsx'],

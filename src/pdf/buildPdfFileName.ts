@@ -48,3 +48,8 @@ export function buildPdfFileName(
     stem = `${prefix}_${receiptNumber}`;
   return revisionNumber > 1 ? `${stem}_v${revisionNumber}.pdf` : `${stem}.pdf`;
 }
+
+/** Numbers a name or a path that another PDF occupies. `copyNumber` 1 leaves it unchanged. */
+export function addCopyNumber(pdfName: string, copyNumber: number): string {
+  return copyNumber > 1 ? pdfName.replace(/\.pdf$/, ` (${copyNumber}).pdf`) : pdfName;
+}

@@ -1,4 +1,5 @@
 import type { DropboxClient, UploadResult } from '@/interfaces/dropbox';
+import { addCopyNumber } from '@/pdf/buildPdfFileName';
 
 import { type ApiConfig, type ApiResponse, createDropboxApi } from './api';
 import { requestAuthorization } from './authorization';
@@ -52,16 +53,11 @@ export function createDropboxClient(appKey: string, config: ApiConfig): DropboxC
     bytes: Uint8Array,
     signal: AbortSignal,
   ): Promise<ApiResponse> {
-    let response = await api.uploadFile(accessToken, remotePath, bytes, signal);
-    for (
-      let copyNumber = 2;
-      isPathConflict(response) && copyNumber <= MAX_COPY_NUMBER;
-      copyNumber++
-    ) {
-      const numberedPath = remotePath.replace(/\.pdf$/, ` (${copyNumber}).pdf`);
-      response = await api.uploadFile(accessToken, numberedPath, bytes, signal);
+    for (let copyNumber = 1; ; copyNumber++) {
+      const path = addCopyNumber(remotePath, copyNumber);
+      const response = await api.uploadFile(accessToken, path, bytes, signal);
+      if (!isPathConflict(response) || copyNumber === MAX_COPY_NUMBER) return response;
     }
-    return response;
   }
 
   async function sendUpload(

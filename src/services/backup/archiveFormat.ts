@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { FORMAT_VERSION } from '@/database/migrations/migrations';
 import type { ArchiveInfo } from '@/interfaces/backup';
-import { writeTemporaryFile } from '@/services/files/temporaryFiles';
+import { writeTemporaryBytes } from '@/services/files/temporaryFiles';
 import { getToday } from '@/utils/calendarDate';
 import { parseReceiptId } from '@/utils/receiptPaths';
 
@@ -40,10 +40,7 @@ export function writeArchive(
   return writeTar(context, `Tischbeleg_${getToday()}.tar`, async ({ addFile, checksums }) => {
     async function addJson(path: string, value: object): Promise<void> {
       const bytes = new TextEncoder().encode(JSON.stringify(value));
-      await addFile(
-        path,
-        await writeTemporaryFile(context.fileStore, null, (writeBytes) => writeBytes(bytes)),
-      );
+      await addFile(path, await writeTemporaryBytes(context.fileStore, null, bytes));
     }
 
     await addJson(INFO_PATH, { formatVersion: FORMAT_VERSION, ...info });

@@ -18,15 +18,22 @@ export async function writeTemporaryFile(
   return writer.close();
 }
 
+/** Like `writeTemporaryFile`, for content that is in memory as a whole. */
+export function writeTemporaryBytes(
+  fileStore: FileStore,
+  fileName: string | null,
+  bytes: Uint8Array,
+): Promise<string> {
+  return writeTemporaryFile(fileStore, fileName, (writeBytes) => writeBytes(bytes));
+}
+
 /** Other apps get a copy, because a stored file can be moved or deleted while they read it. */
-export function copyToTemporaryFile(
+export async function copyToTemporaryFile(
   fileStore: FileStore,
   uri: string,
   fileName: string,
 ): Promise<string> {
-  return writeTemporaryFile(fileStore, fileName, async (writeBytes) =>
-    writeBytes(await fileStore.readBytes(uri)),
-  );
+  return writeTemporaryBytes(fileStore, fileName, await fileStore.readBytes(uri));
 }
 
 export async function getFileSize(fileStore: FileStore, uri: string): Promise<number> {

@@ -15,7 +15,7 @@ import { listFailingFields } from '@/schemas/receiptSchema';
 import { listCheckedPages } from '@/services/bill/pages';
 import { saveReusableValues } from '@/services/favourites/reusableValues';
 import { deleteUnreferencedFiles, storeFiles } from '@/services/files/storedFiles';
-import { writeTemporaryFile } from '@/services/files/temporaryFiles';
+import { writeTemporaryBytes } from '@/services/files/temporaryFiles';
 import type { ServiceContext } from '@/services/serviceContext';
 import { withReceiptLock } from '@/services/withReceiptLock';
 import { toLocalTimestamp } from '@/utils/calendarDate';
@@ -129,9 +129,7 @@ export const signReceipt = withReceiptLock(
     const id = system.createUuid();
     const fileName = await database.read((sql) => chooseFileName(sql, content));
     const pdfUri = `${getReceiptDirectory(receiptId)}/${id}/${fileName}`;
-    const temporaryUri = await writeTemporaryFile(fileStore, null, (writeBytes) =>
-      writeBytes(bytes),
-    );
+    const temporaryUri = await writeTemporaryBytes(fileStore, null, bytes);
     await storeFiles(context, [{ temporaryUri, path: pdfUri }], async (sql) => {
       await insertRevision(
         sql,

@@ -2,8 +2,9 @@ import { PDFDocument } from '@cantoo/pdf-lib';
 import { Zip, ZipPassThrough } from 'fflate';
 
 import type { FileStore } from '@/interfaces/storage';
+import { addCopyNumber } from '@/pdf/buildPdfFileName';
 import { appendPages, loadPdf, savePdf } from '@/pdf/pdfDocuments';
-import { writeTemporaryFile } from '@/services/files/temporaryFiles';
+import { writeTemporaryBytes, writeTemporaryFile } from '@/services/files/temporaryFiles';
 
 /** A stored PDF and the name under which it leaves the device. */
 export interface OutgoingPdf {
@@ -15,11 +16,7 @@ export interface OutgoingPdf {
 export function makeNamesUnique(pdfs: OutgoingPdf[]): OutgoingPdf[] {
   return pdfs.map(({ uri, fileName }, index) => {
     const earlierCount = pdfs.slice(0, index).filter((pdf) => pdf.fileName === fileName).length;
-    return {
-      uri,
-      fileName:
-        earlierCount > 0 ? fileName.replace(/\.pdf$/, ` (${earlierCount + 1}).pdf`) : fileName,
-    };
+    return { uri, fileName: addCopyNumber(fileName, earlierCount + 1) };
   });
 }
 
@@ -31,9 +28,7 @@ export async function concatenatePdfs(
 ): Promise<string> {
   const result = await PDFDocument.create();
   for (const { uri } of pdfs) appendPages(result, await loadPdf(await fileStore.readBytes(uri)));
-  return writeTemporaryFile(fileStore, fileName, async (writeBytes) =>
-    writeBytes(await savePdf(result)),
-  );
+  return writeTemporaryBytes(fileStore, fileName, await savePdf(result));
 }
 
 /** Resolves to the URI of a temporary ZIP file. It is not compressed, because the PDFs already are. */
